@@ -1,0 +1,5 @@
+export interface Recovery {
+  /** Minutes of screen-off that reach `targetIndex`. */
+  minutes: number;
+  targetIndex: number;
+}

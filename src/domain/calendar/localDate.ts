@@ -1,0 +1,54 @@
+import moment, { type Moment } from 'moment';
+import { z } from 'zod';
+import { DAY_MS, MINUTE_MS } from './duration';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** A calendar date as `YYYY-MM-DD`. Dates in this format sort as strings. */
+export type LocalDate = string;
+export const localDateSchema = z.iso.date();
+
+/** The device's time zone. Hermes caches its own, so offsets never come from `Date`. */
+export interface TimeZone {
+  /** Minutes to add to UTC to get the local time at `instantMs`. */
+  getUtcOffsetMinutes(instantMs: number): number;
+}
+
+/** Returns a moment in UTC mode whose fields read as the local time at `instantMs`. */
+export function toLocalMoment(instantMs: number, timeZone: TimeZone): Moment {
+  return moment.utc(instantMs + timeZone.getUtcOffsetMinutes(instantMs) * MINUTE_MS);
+}
+
+export function toLocalDate(instantMs: number, timeZone: TimeZone): LocalDate {
+  return toLocalMoment(instantMs, timeZone).format(DATE_FORMAT);
+}
+
+/** Returns the first instant of `date`, also where daylight saving skips or repeats midnight. */
+export function getDateStartMs(date: LocalDate, timeZone: TimeZone): number {
+  const utcMidnightMs = moment.utc(date).valueOf();
+  const getOffsetMs = (instantMs: number): number =>
+    timeZone.getUtcOffsetMinutes(instantMs) * MINUTE_MS;
+  const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
+    .map((instantMs) => utcMidnightMs - getOffsetMs(instantMs))
+    .filter((candidateMs) => candidateMs + getOffsetMs(candidateMs) >= utcMidnightMs);
+  return Math.min(...candidatesMs);
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+/** Returns `dayCount` consecutive dates from `firstDate`. */
+export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(firstDate, dayIndex));
+}
+
+/** Returns the Monday of the week that holds `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getWeekdayIndex(date: LocalDate): number {
+  return moment.utc(date).isoWeekday() - 1;
+}

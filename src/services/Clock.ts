@@ -1,0 +1,10 @@
+import type { TimeZone } from '../domain/calendar/localDate';
+
+export interface Clock extends TimeZone {
+  getNowMs(): number;
+  /**
+   * Time since boot, including sleep. Changes to the wall clock do not affect it, so two readings
+   * with the same `bootCount` reveal such a change.
+   */
+  getUptime(): { bootCount: number; elapsedMs: number };
+}

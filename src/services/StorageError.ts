@@ -1,0 +1,17 @@
+export type StorageFailure =
+  | 'keyStoreUnavailable'
+  | 'encryptionUnavailable'
+  | 'keyLost'
+  | 'corrupt'
+  | 'diskFull'
+  | 'newerVersion';
+
+export class StorageError extends Error {
+  readonly failure: StorageFailure;
+
+  constructor(failure: StorageFailure, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'StorageError';
+    this.failure = failure;
+  }
+}
