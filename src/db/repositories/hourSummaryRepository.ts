@@ -1,0 +1,60 @@
+import type { HourRange } from '../../domain/calendar/dayRanges';
+import type { HourSummary } from '../../domain/calendar/daySummary';
+import { floorToMinute, MINUTE_MS } from '../../domain/calendar/duration';
+import type { LocalDate } from '../../domain/calendar/localDate';
+import type { OpenDay } from '../../domain/usage/tracking';
+import type { SqlConnection } from '../../services/Database';
+import { buildSessionOverlap, buildSessionOverlapMs } from './sessionOverlap';
+
+const SAMPLES_IN_HOUR = 'index_samples WHERE minuteMs >= fromMs AND minuteMs < toMs';
+const SESSIONS_IN_HOUR = `sessions WHERE ${buildSessionOverlap('fromMs', 'toMs')}`;
+const SESSION_MS = `coalesce(sum(${buildSessionOverlapMs('fromMs', 'toMs')}), 0)`;
+const ENDS_IN_HOUR = 'endMs >= fromMs AND endMs < toMs';
+
+const INSERT_HOURS = `
+  WITH hours AS MATERIALIZED (
+    SELECT value ->> 'startMs' AS fromMs, value ->> 'endMs' AS toMs, value ->> 'hour' AS hour
+    FROM json_each(?2)
+  )
+  INSERT INTO hour_summaries
+    (date, startMs, hour, sampleCount, indexSum, minIndex, screenMs, managedMs, unlocks, checks)
+  SELECT ?1, fromMs, hour,
+    (SELECT count(*) FROM ${SAMPLES_IN_HOUR}),
+    (SELECT coalesce(sum(value), 0) FROM ${SAMPLES_IN_HOUR}),
+    (SELECT min(value) FROM ${SAMPLES_IN_HOUR}),
+    (SELECT ${SESSION_MS} FROM ${SESSIONS_IN_HOUR}),
+    (SELECT ${SESSION_MS} FROM ${SESSIONS_IN_HOUR} AND grade = 'managed'),
+    (SELECT count(*) FROM usage_events WHERE kind = 'unlock' AND ${ENDS_IN_HOUR}),
+    (SELECT count(*) FROM sessions WHERE isCheck AND ${ENDS_IN_HOUR})
+  FROM hours`;
+
+/** Replaces the hours of `date` from `fromMs` on with the totals of `hourRanges`. */
+export async function rebuildHourSummaries(
+  sql: SqlConnection,
+  date: LocalDate,
+  fromMs: number,
+  hourRanges: readonly HourRange[],
+): Promise<void> {
+  await sql.execute('DELETE FROM hour_summaries WHERE date = ? AND startMs >= ?', [date, fromMs]);
+  await sql.execute(INSERT_HOURS, [date, JSON.stringify(hourRanges)]);
+}
+
+export interface DayTotals extends Omit<HourSummary, 'date' | 'startMs' | 'hour' | 'minIndex'> {
+  minIndex: number;
+  startIndex: number | null;
+}
+
+/** Returns null when `day` has no sample. */
+export async function sumHourSummaries(
+  sql: SqlConnection,
+  day: OpenDay,
+): Promise<DayTotals | null> {
+  const [totals] = await sql.selectRows<DayTotals>(
+    `SELECT sum(sampleCount) AS sampleCount, sum(indexSum) AS indexSum, min(minIndex) AS minIndex,
+       sum(screenMs) AS screenMs, sum(managedMs) AS managedMs, sum(unlocks) AS unlocks,
+       sum(checks) AS checks, (SELECT value FROM index_samples WHERE minuteMs = ?2) AS startIndex
+     FROM hour_summaries WHERE date = ?1 GROUP BY date HAVING sum(sampleCount) > 0`,
+    [day.date, floorToMinute(day.startMs) - MINUTE_MS],
+  );
+  return totals ?? null;
+}
