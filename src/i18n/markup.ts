@@ -32,5 +32,5 @@ export function stripEmphasis(sentence: string): string {
  */
 export function joinKoreanWords(text: string): string {
   if (!text.includes(' ')) return text;
-  return text.replace(/[가-힣](?=[가-힣\w(])|[\w)%](?=[가-힣])/g, `$&${WORD_JOINER}`);
+  return text.replace(/[가-힣](?=[가-힣\w(])|[\w)%>](?=[가-힣])/g, `$&${WORD_JOINER}`);
 }

@@ -84,8 +84,8 @@ export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, da
 export const SCRIM = { color: '#041012', opacity: 0.56 } as const;
 export const EDGE_LIGHT_COLOR = '#F05442';
 
-const BAND_TOKENS = { low: 'bandLow', mid: 'bandMid', high: 'bandHigh' } as const;
-const GRADE_TOKENS = {
+export const BAND_TOKENS = { low: 'bandLow', mid: 'bandMid', high: 'bandHigh' } as const;
+export const GRADE_TOKENS = {
   essential: 'gradeEssential',
   neutral: 'gradeNeutral',
   managed: 'gradeManaged',

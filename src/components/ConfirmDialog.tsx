@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../theme/appTheme';
+import { RADII, SPACING } from '../theme/layout';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+
+export interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Shows a spinner and prevents dismissal. */
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Details shown below `message`. */
+  children?: ReactNode;
+}
+
+/** Asks before an action that loses data. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <Overlay isVisible={isVisible} position="center" onDismiss={() => !isBusy && onCancel()}>
+      <View
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="titleLarge">
+            {title}
+          </AppText>
+          <AppText variant="bodyLarge" color="onSurfaceVariant">
+            {message}
+          </AppText>
+          {children}
+          <View style={styles.actions}>
+            <Button
+              variant="destructive"
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="text"
+              label={cancelLabel ?? t('cancel')}
+              isDisabled={isBusy}
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    borderRadius: RADII.extraLarge,
+    overflow: 'hidden',
+  },
+  content: { padding: SPACING.xxl, paddingBottom: SPACING.md, gap: SPACING.md },
+  actions: { marginTop: SPACING.sm, gap: SPACING.xs },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../theme/layout';
+import { AppText } from './AppText';
+import { Tile } from './Tile';
+
+/** The narrowest tile at a font scale of 1. Tiles wrap when they do not fit. */
+const MIN_TILE_WIDTH = 88;
+
+export interface Figure {
+  value: string | number;
+  label: string;
+}
+
+/** A row of summary figures, each above its label. */
+export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {figures.map(({ value, label }) => (
+        <Tile
+          key={label}
+          accessible
+          aria-label={`${value} ${label}`}
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+        >
+          <AppText variant="numericLarge">{value}</AppText>
+          <AppText variant="labelMedium" color="onSurfaceVariant">
+            {label}
+          </AppText>
+        </Tile>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+});

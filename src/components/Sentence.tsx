@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { joinKoreanWords, splitEmphasis } from '../i18n/markup';
+import { useAppTheme } from '../theme/appTheme';
+import { FONT_FAMILIES } from '../theme/typography';
+import { AppText, type AppTextProps } from './AppText';
+
+/** Heading type is already large, so it grows less than body text, as in Android's own scaling. */
+const MAX_FONT_SCALE = 1.5;
+/** Keeps a figure and its unit on one line. */
+const NO_BREAK_SPACE = '\u00a0';
+
+interface SentenceProps extends AppTextProps {
+  /** A translated string whose key figures are in `<em>` tags. */
+  children: string;
+}
+
+/** The serif sentence that opens a screen. */
+export function Sentence({
+  variant = 'headlineMedium',
+  children,
+  ...textProps
+}: SentenceProps): ReactElement {
+  const { colors, typeScale } = useAppTheme();
+  const { fontFamily } = typeScale[variant];
+  const emphasisStyle = {
+    color: colors.primary,
+    fontFamily: fontFamily === FONT_FAMILIES.serif ? FONT_FAMILIES.serifMedium : fontFamily,
+  };
+  return (
+    <AppText variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps}>
+      {splitEmphasis(joinKoreanWords(children)).map(({ text, isEmphasized }, segmentIndex) =>
+        isEmphasized ? (
+          <Text key={segmentIndex} style={emphasisStyle}>
+            {/\d/.test(text) ? text.replaceAll(' ', NO_BREAK_SPACE) : text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
+  );
+}

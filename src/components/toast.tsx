@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAppTheme } from '../theme/appTheme';
+import type { IconName } from '../theme/icons';
+import { GUTTER, MIN_HEIGHTS, RADII, SPACING } from '../theme/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Clears a screen's pinned footer button. */
+const BOTTOM_OFFSET = MIN_HEIGHTS.button + SPACING.xxl;
+
+export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastBody({ icon, message }: { icon: IconName; message?: string }): ReactElement | null {
+  const { colors } = useAppTheme();
+  if (!message) return null;
+  return (
+    <View style={[styles.body, { backgroundColor: colors.inverseSurface }]}>
+      <Icon name={icon} size={20} color="inverseOnSurface" />
+      <AppText color="inverseOnSurface" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastBody icon="check" message={text1} />,
+  error: ({ text1 }) => <ToastBody icon="alert-circle-outline" message={text1} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.medium,
+  },
+  message: { flexShrink: 1 },
+});
