@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source lies outside this project root.
+config.watchFolders.push(path.resolve(__dirname, '..'));
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,5 @@
+declare module '*.css';
+
+declare module 'sql.js/dist/sql-wasm-browser.js' {
+  export { default } from 'sql.js';
+}

@@ -1,0 +1,98 @@
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/calendar/duration';
+import { processUsage } from '../../src/processing/processUsage';
+import type { PermissionName } from '../../src/services/Permissions';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { Emitter } from '../fakes/Emitter';
+import { EventRecorder, UNLOCK_DURATION_MS } from '../scenarios/EventRecorder';
+
+export const PERMISSION_LABELS: Record<PermissionName, string> = {
+  usageAccess: 'Usage access',
+  notifications: 'Notifications',
+  overlay: 'Display over apps',
+};
+
+const BRIEF_SCREEN_OFF_MS = 3 * SECOND_MS;
+
+/**
+ * What a user does outside Dorong. Each action starts and ends with Dorong on screen, and is the
+ * only thing that moves the clock. Listeners are called when an action starts and when it ends.
+ */
+export class PhoneSimulator extends Emitter {
+  isBusy = false;
+
+  constructor(readonly services: FakeServices) {
+    super();
+  }
+
+  useApp(packageId: string, minutes: number): Promise<void> {
+    return this.leaveDorong((recorder) => recorder.useApp(packageId, minutes * MINUTE_MS), minutes);
+  }
+
+  /** Ends with one unlock. */
+  turnScreenOff(minutes: number): Promise<void> {
+    return this.lockAndUnlock(minutes * MINUTE_MS - UNLOCK_DURATION_MS);
+  }
+
+  unlockScreen(): Promise<void> {
+    return this.lockAndUnlock(BRIEF_SCREEN_OFF_MS);
+  }
+
+  setPermission(permission: PermissionName, isGranted: boolean): void {
+    this.changeSetting(() => this.services.permissions.setGranted(permission, isGranted));
+  }
+
+  setBatteryRestricted(isRestricted: boolean): void {
+    this.changeSetting(() => (this.services.permissions.hasBatteryRestriction = isRestricted));
+  }
+
+  setKeyStoreReachable(isReachable: boolean): void {
+    this.services.keyStore.isReachable = isReachable;
+    this.emit();
+  }
+
+  /** Applies `change` during a visit to Android's settings. */
+  private changeSetting(change: () => void): void {
+    this.services.appLifecycle.setForeground(false);
+    change();
+    this.services.appLifecycle.setForeground(true);
+    this.emit();
+  }
+
+  private lockAndUnlock(screenOffMs: number): Promise<void> {
+    return this.leaveDorong((recorder) => {
+      recorder.lockScreen();
+      recorder.nowMs += screenOffMs;
+      recorder.unlockScreen();
+    }, 0);
+  }
+
+  /** Logs the events of `act`, with a background run in each of its first `runCount` minutes. */
+  private async leaveDorong(
+    act: (recorder: EventRecorder) => void,
+    runCount: number,
+  ): Promise<void> {
+    const { appLifecycle, clock, deviceInfo, usageSource } = this.services;
+    const recorder = new EventRecorder(clock.getNowMs(), deviceInfo.applicationId);
+    act(recorder);
+    recorder.useApp(deviceInfo.applicationId, SECOND_MS);
+    usageSource.addEvents(recorder.events);
+
+    this.setBusy(true);
+    appLifecycle.setForeground(false);
+    try {
+      for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
+        clock.advanceTo(clock.getNowMs() + MINUTE_MS);
+        await processUsage(this.services);
+      }
+    } finally {
+      clock.advanceTo(recorder.nowMs);
+      appLifecycle.setForeground(true);
+      this.setBusy(false);
+    }
+  }
+
+  private setBusy(isBusy: boolean): void {
+    this.isBusy = isBusy;
+    this.emit();
+  }
+}

@@ -1,0 +1,46 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../../App';
+import type { PermissionPrompt } from '../fakes/FakePermissions';
+import { loadPreviewFonts } from '../loadPreviewFonts';
+import { loadPreviewServices, savePreviewServices } from './loadPreviewServices';
+import { PERMISSION_LABELS, PhoneSimulator } from './PhoneSimulator';
+import type { PreviewOptions } from './previewOptions';
+import { announcePreview } from './previewHandle';
+
+/** Stands in for Android's permission dialog and settings pages. */
+function answerPrompt(phone: PhoneSimulator, { method, permission }: PermissionPrompt): void {
+  if (permission === null) return alert('Android would open Dorong’s App info page.');
+  const isGranted = phone.services.permissions.granted[permission];
+  if (isGranted && method === 'request') return;
+  if (
+    confirm(`Android settings: turn ${PERMISSION_LABELS[permission]} ${isGranted ? 'off' : 'on'}?`)
+  ) {
+    phone.setPermission(permission, !isGranted);
+  }
+}
+
+/** Zooms each text element except icons. Unlike Android, it ignores `maxFontSizeMultiplier`. */
+function scaleText(textScale: number): void {
+  const style = document.createElement('style');
+  style.textContent = `[dir="auto"]:not([style*="Icons"]) { zoom: ${textScale}; }`;
+  document.head.append(style);
+}
+
+/** Mounts the app alone in this window, on the fake device. */
+export async function startApp(options: PreviewOptions): Promise<void> {
+  const [services] = await Promise.all([loadPreviewServices(options), loadPreviewFonts()]);
+  const phone = new PhoneSimulator(services);
+  const save = (): Promise<void> => savePreviewServices(services);
+
+  services.database.onChange(() => {
+    if (!phone.isBusy) void save();
+  });
+  phone.subscribe(() => {
+    if (!phone.isBusy) void save();
+  });
+  services.permissions.promptEmitter.subscribe((prompt) => answerPrompt(phone, prompt));
+  if (options.textScale) scaleText(options.textScale);
+
+  registerRootComponent(() => <App services={services} />);
+  announcePreview({ phone, save });
+}
