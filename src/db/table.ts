@@ -15,12 +15,12 @@ export interface Table<Entity> {
   jsonColumns: (keyof Entity & string)[];
 }
 
-export function defineTable<Shape extends z.ZodRawShape>(
+export function defineTable<Shape extends Record<string, z.ZodType>>(
   name: string,
   schema: z.ZodObject<Shape>,
 ): Table<z.output<z.ZodObject<Shape>>> {
   type Column = keyof z.output<z.ZodObject<Shape>> & string;
-  const fields = Object.entries(schema.shape as Record<string, z.ZodType>);
+  const fields = Object.entries(schema.shape);
   const listColumnsOfType = (type: string): Column[] =>
     fields.filter(([, field]) => field.type === type).map(([column]) => column as Column);
   return {

@@ -3,7 +3,7 @@ import { instantSchema } from './fieldSchemas';
 import { DEFAULT_GOALS, goalsSchema } from './goals/goals';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings/settings';
 import { EMPTY_STREAK, streakSchema } from './streak/streak';
-import { trackingSchema } from './usage/tracking';
+import { trackingSchema, type Tracking } from './usage/tracking';
 
 /** The entities of which there is exactly one. */
 export const appStateSchema = z.object({
@@ -18,6 +18,11 @@ export const appStateSchema = z.object({
   lastGlow: z.object({ sessionStartMs: instantSchema, shownAtMs: instantSchema }).nullable(),
 });
 export type AppState = z.infer<typeof appStateSchema>;
+
+/** The state from the first run on. */
+export interface TrackedState extends AppState {
+  tracking: Tracking;
+}
 
 export const DEFAULT_APP_STATE: AppState = {
   settings: DEFAULT_SETTINGS,

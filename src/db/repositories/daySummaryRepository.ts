@@ -27,16 +27,13 @@ export function listClosedDays(sql: SqlConnection, firstDate: LocalDate): Promis
   ]);
 }
 
-/** Returns the newest `dayCount` summaries through `lastDate`, newest first. */
-export function listLatestDays(
-  sql: SqlConnection,
-  lastDate: LocalDate,
-  dayCount: number,
-): Promise<DaySummary[]> {
-  return selectEntities(sql, TABLES.daySummaries, 'WHERE date <= ? ORDER BY date DESC LIMIT ?', [
-    lastDate,
-    dayCount,
-  ]);
+/** Returns the minutes with data in the newest 30 summaries. */
+export async function sumRecentSampleCount(sql: SqlConnection): Promise<number> {
+  const [row] = await sql.selectRows<{ sampleCount: number | null }>(
+    `SELECT sum(sampleCount) AS sampleCount
+     FROM (SELECT sampleCount FROM day_summaries ORDER BY date DESC LIMIT 30)`,
+  );
+  return row?.sampleCount ?? 0;
 }
 
 /** Deletes the day, hour and per-app totals of the open day `date`. */

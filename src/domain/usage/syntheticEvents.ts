@@ -48,20 +48,23 @@ function mergeEvents(events: AndroidEvent[], additions: readonly AndroidEvent[])
 }
 
 /**
- * A power loss logs no DEVICE_SHUTDOWN, so each boot gets one at the last sign of life before it:
- * the last event, or the last run at `lastRunMs`.
+ * A power loss logs no DEVICE_SHUTDOWN, so each boot gets one at the last earlier instant when the
+ * phone was on: an event, or one of `poweredTimesMs`.
  */
-export function addAssumedShutdowns(events: AndroidEvent[], lastRunMs: number): AndroidEvent[] {
+export function addAssumedShutdowns(
+  events: AndroidEvent[],
+  poweredTimesMs: readonly number[],
+): AndroidEvent[] {
   const shutdowns = events
     .filter((event) => event.eventType === EventType.DEVICE_STARTUP)
     .flatMap((startup) => {
       const bootStartMs = startup.timestampMs - BOOT_WINDOW_MS;
       const lastEvent = events[countEventsThrough(events, bootStartMs - 1) - 1];
-      const aliveTimesMs = [lastEvent?.timestampMs ?? Infinity, lastRunMs].filter(
+      const earlierTimesMs = [lastEvent?.timestampMs ?? Infinity, ...poweredTimesMs].filter(
         (instantMs) => instantMs < bootStartMs,
       );
-      if (aliveTimesMs.length === 0) return [];
-      const timestampMs = Math.max(...aliveTimesMs);
+      if (earlierTimesMs.length === 0) return [];
+      const timestampMs = Math.max(...earlierTimesMs);
       return [{ ...startup, eventType: EventType.DEVICE_SHUTDOWN, timestampMs }];
     });
   return mergeEvents(events, shutdowns);

@@ -8,11 +8,8 @@ import { gradeChangeSchema } from './syntheticEvents';
 /** Each run derives this much again, because events arrive late and spans merge. */
 export const PROVISIONAL_MS = 2 * MINUTE_MS;
 
-/** A larger difference between wall-clock time and uptime is a clock change. */
-const CLOCK_DRIFT_LIMIT_MS = 2 * MINUTE_MS;
-
 const uptimeSchema = z.object({ bootCount: z.int(), elapsedMs: countSchema });
-type Uptime = z.infer<typeof uptimeSchema>;
+export type Uptime = z.infer<typeof uptimeSchema>;
 
 const openDaySchema = z.object({ date: localDateSchema, startMs: instantSchema });
 export type OpenDay = z.infer<typeof openDaySchema>;
@@ -33,14 +30,6 @@ export const trackingSchema = z.object({
   openDay: openDaySchema,
 });
 export type Tracking = z.infer<typeof trackingSchema>;
-
-/** Returns how far the wall clock was set forward since the last run, or 0. */
-export function measureForwardJumpMs(tracking: Tracking, nowMs: number, uptime: Uptime): number {
-  if (tracking.uptime?.bootCount !== uptime.bootCount) return 0;
-  const elapsedMs = uptime.elapsedMs - tracking.uptime.elapsedMs;
-  const jumpMs = nowMs - tracking.lastProcessedAtMs - elapsedMs;
-  return elapsedMs >= 0 && jumpMs > CLOCK_DRIFT_LIMIT_MS ? jumpMs : 0;
-}
 
 /** Returns `tracking` set to record again from `resumeMs`, with no span carried over. */
 export function resumeTrackingAt(tracking: Tracking, resumeMs: number): Tracking {

@@ -1,0 +1,101 @@
+import initSqlJs from 'sql.js';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { SqlJsDriver } from '../../dev/fakes/SqlJsDriver';
+import { loadAppState } from '../../src/db/repositories/appStateRepository';
+import { listDaySummaries } from '../../src/db/repositories/daySummaryRepository';
+import { listSamples } from '../../src/db/repositories/sampleRepository';
+import { listSessions } from '../../src/db/repositories/usageRepository';
+import { MINUTE_MS } from '../../src/domain/calendar/duration';
+import { DEFAULT_GOALS, type GoalValues } from '../../src/domain/goals/goals';
+import { EventType } from '../../src/domain/usage/androidEvent';
+import { loadStatus } from '../../src/processing/loadStatus';
+import { processUsage } from '../../src/processing/processUsage';
+import { completeOnboarding } from '../../src/processing/userChanges';
+
+export const MANAGED_APP = 'com.zhiliaoapp.musically';
+export const NEUTRAL_APP = 'com.android.chrome';
+export const ESSENTIAL_APP = 'com.google.android.apps.maps';
+export const MUSIC_APP = 'com.spotify.music';
+export const LAUNCHER = 'com.google.android.apps.nexuslauncher';
+
+const INSTALLED_APPS = [
+  { packageId: MANAGED_APP, label: 'TikTok', category: -1 },
+  { packageId: NEUTRAL_APP, label: 'Chrome', category: -1 },
+  { packageId: ESSENTIAL_APP, label: 'Maps', category: -1 },
+  { packageId: MUSIC_APP, label: 'Spotify', category: -1 },
+];
+
+export const ALL_TIME = { startMs: 0, endMs: Number.MAX_SAFE_INTEGER };
+
+const sqlJsPromise = initSqlJs();
+
+export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
+
+/**
+ * Returns fake services on real SQL, with methods that script a phone's use. Scripting writes
+ * Android's events and moves the clock; only `process` and `onboard` run the app's processing.
+ * The default start is a Monday.
+ */
+export async function createTestPhone({
+  startTime = '2027-01-04T09:00:00Z',
+  timeZoneName = 'UTC',
+} = {}) {
+  const driver = new SqlJsDriver(await sqlJsPromise);
+  const services = createFakeServices({ driver, nowMs: Date.parse(startTime), timeZoneName });
+  const { appCatalog, clock, database, usageSource } = services;
+  appCatalog.apps = INSTALLED_APPS.map((app) => ({ ...app }));
+  appCatalog.launcherPackageIds = [LAUNCHER];
+
+  const phone = {
+    services,
+
+    logEvent(eventType: number, packageId = 'android', className: string | null = null) {
+      usageSource.addEvents([{ timestampMs: clock.getNowMs(), eventType, packageId, className }]);
+    },
+    advanceMinutes(minutes: number) {
+      clock.advanceTo(clock.getNowMs() + Math.round(minutes * MINUTE_MS));
+    },
+    advanceTo(isoTime: string) {
+      clock.advanceTo(Date.parse(isoTime));
+    },
+
+    turnScreenOn: () => phone.logEvent(EventType.SCREEN_INTERACTIVE),
+    turnScreenOff() {
+      phone.logEvent(EventType.KEYGUARD_SHOWN);
+      phone.logEvent(EventType.SCREEN_NON_INTERACTIVE);
+    },
+    unlock() {
+      phone.turnScreenOn();
+      phone.logEvent(EventType.KEYGUARD_HIDDEN);
+    },
+    resumeApp: (packageId: string, className = 'Main') =>
+      phone.logEvent(EventType.ACTIVITY_RESUMED, packageId, className),
+    pauseApp: (packageId: string, className = 'Main') =>
+      phone.logEvent(EventType.ACTIVITY_PAUSED, packageId, className),
+
+    /** Turns the screen on, without an unlock, and leaves it on after the app pauses. */
+    runApp(packageId: string, minutes: number) {
+      phone.turnScreenOn();
+      phone.resumeApp(packageId);
+      phone.advanceMinutes(minutes);
+      phone.pauseApp(packageId);
+    },
+    /** Turns the screen off and leaves it off. */
+    rest(minutes: number) {
+      phone.turnScreenOff();
+      phone.advanceMinutes(minutes);
+    },
+
+    process: () => processUsage(services),
+    onboard: (goals: Partial<GoalValues> = {}) =>
+      completeOnboarding(services, { ...DEFAULT_GOALS, ...goals }),
+
+    loadState: () => database.read(loadAppState),
+    loadStatus: () => database.read(loadStatus),
+    loadReading: async () => (await phone.loadStatus()).reading!,
+    listDays: () => database.read((sql) => listDaySummaries(sql, '0000-01-01', '9999-12-31')),
+    listSessions: () => database.read((sql) => listSessions(sql, ALL_TIME)),
+    listSamples: () => database.read((sql) => listSamples(sql, ALL_TIME)),
+  };
+  return phone;
+}

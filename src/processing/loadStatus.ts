@@ -1,0 +1,100 @@
+import { findAppGrades } from '../db/repositories/appGradeRepository';
+import { loadAppState } from '../db/repositories/appStateRepository';
+import { listDaySummaries, sumRecentSampleCount } from '../db/repositories/daySummaryRepository';
+import { findLastValue, listSamples } from '../db/repositories/sampleRepository';
+import {
+  findLongestRestMs,
+  listScreenOffEvents,
+  listSessions,
+} from '../db/repositories/usageRepository';
+import {
+  INITIAL_BALANCE_INDEX,
+  MAX_BALANCE_INDEX,
+  WINDOW_MINUTES,
+} from '../domain/balance/balanceIndex';
+import { listActivitySpans } from '../domain/balance/rates';
+import { explainLastHour, type LastHour, type Reason } from '../domain/balance/reason';
+import { estimateRecovery } from '../domain/balance/recovery';
+import {
+  DAY_MS,
+  floorToMinute,
+  HOUR_MS,
+  MINUTE_MS,
+  roundToMinutes,
+} from '../domain/calendar/duration';
+import type { Goals } from '../domain/goals/goals';
+import type { Reading, Status, TodayTotals } from '../domain/status';
+import type { OpenDay, Tracking } from '../domain/usage/tracking';
+import type { SqlConnection } from '../services/Database';
+
+async function loadReason(
+  sql: SqlConnection,
+  openDay: OpenDay,
+  balanceIndex: number,
+  hour: Omit<LastHour, 'labelsByPackageId'>,
+): Promise<Reason> {
+  if (balanceIndex === MAX_BALANCE_INDEX) {
+    const restMs = await findLongestRestMs(sql, { startMs: openDay.startMs, endMs: hour.nowMs });
+    return { kind: 'fullyRested', longestRestMin: roundToMinutes(restMs) };
+  }
+  const packageIds = new Set(hour.spans.flatMap(({ packageId }) => packageId ?? []));
+  const apps = await findAppGrades(sql, [...packageIds]);
+  const labelsByPackageId = new Map(apps.map(({ packageId, label }) => [packageId, label]));
+  return explainLastHour(balanceIndex, { ...hour, labelsByPackageId });
+}
+
+async function loadToday(
+  sql: SqlConnection,
+  { date }: OpenDay,
+  balanceIndex: number,
+): Promise<TodayTotals> {
+  const [day] = await listDaySummaries(sql, date, date);
+  // Before the day's first completed minute, the current index is the one it started with.
+  const emptyTotals = { screenMin: 0, managedMin: 0, unlocks: 0, checks: 0 };
+  return day ?? { date, startIndex: balanceIndex, minIndex: balanceIndex, ...emptyTotals };
+}
+
+async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals): Promise<Reading> {
+  const { lastProcessedAtMs: nowMs, openDay } = tracking;
+  const endMs = floorToMinute(nowMs);
+  const hourStartMs = endMs - HOUR_MS;
+
+  // One minute more than the hour, for the value that the hour started from.
+  const samples = await listSamples(sql, { startMs: hourStartMs - MINUTE_MS, endMs });
+  const balanceIndex =
+    samples.at(-1)?.value ??
+    (await findLastValue(sql, { startMs: endMs - DAY_MS, endMs })) ??
+    INITIAL_BALANCE_INDEX;
+
+  const sessions = await listSessions(sql, { startMs: hourStartMs, endMs: nowMs });
+  const screenOffEvents = await listScreenOffEvents(sql, { startMs: hourStartMs, endMs: nowMs });
+  const runningRest = screenOffEvents.find((event) => event.endMs === nowMs);
+  const dataMinutes = await sumRecentSampleCount(sql);
+
+  return {
+    balanceIndex,
+    hourChange: balanceIndex - (samples[0]?.value ?? balanceIndex),
+    reason: await loadReason(sql, openDay, balanceIndex, {
+      nowMs,
+      samples: samples.filter(({ minuteMs }) => minuteMs >= hourStartMs),
+      spans: listActivitySpans(sessions, screenOffEvents),
+    }),
+    recovery: estimateRecovery(balanceIndex, goals.floor, nowMs - (runningRest?.startMs ?? nowMs)),
+    buildingHours:
+      dataMinutes < WINDOW_MINUTES ? Math.floor((dataMinutes * MINUTE_MS) / HOUR_MS) : null,
+    today: await loadToday(sql, openDay, balanceIndex),
+    runningSession: sessions.find((session) => session.endMs === nowMs) ?? null,
+  };
+}
+
+export async function loadStatus(sql: SqlConnection): Promise<Status> {
+  const { settings, goals, streak, tracking } = await loadAppState(sql);
+  return {
+    settings,
+    goals,
+    streak,
+    lastProcessedAtMs: tracking?.lastProcessedAtMs ?? null,
+    pausedSinceMs: tracking?.pausedSinceMs ?? null,
+    reading: tracking && (await loadReading(sql, tracking, goals)),
+  };
+}

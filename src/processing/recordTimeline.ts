@@ -1,0 +1,82 @@
+import { loadPriorWindow, saveSamples } from '../db/repositories/sampleRepository';
+import { replaceSessions, replaceUsageEvents } from '../db/repositories/usageRepository';
+import type { TrackedState } from '../domain/appState';
+import { simulateIndexWindows } from '../domain/balance/simulation';
+import { DAY_MS, floorToMinute } from '../domain/calendar/duration';
+import {
+  advanceTimeline,
+  getCheckpointState,
+  type TimelineStep,
+} from '../domain/usage/advanceTimeline';
+import { EventType, type AndroidEvent } from '../domain/usage/androidEvent';
+import type { ClassifyPackage } from '../domain/usage/parseEvents';
+import { addAssumedShutdowns, addGradeChanges } from '../domain/usage/syntheticEvents';
+import type { Tracking } from '../domain/usage/tracking';
+import type { SqlConnection } from '../services/Database';
+import type { TrackingServices } from '../services/Services';
+import { ensureAppGrades } from './gradeApps';
+
+/** Receives the finished share, 0 to 1, of a run. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Returns a classifier for every package that can reach the foreground after the checkpoint. */
+async function loadClassifier(
+  sql: SqlConnection,
+  services: TrackingServices,
+  { settings, tracking }: TrackedState,
+  events: readonly AndroidEvent[],
+): Promise<ClassifyPackage> {
+  const resumeEvents = events.filter(
+    ({ eventType, timestampMs }) =>
+      eventType === EventType.ACTIVITY_RESUMED && timestampMs > tracking.checkpointMs,
+  );
+  const activities = [...getCheckpointState(tracking, events).stack, ...resumeEvents];
+  const packageIds = [...new Set(activities.map(({ packageId }) => packageId))];
+  const appGrades = await ensureAppGrades(sql, services, settings, packageIds);
+  const grades = new Map(appGrades.map(({ packageId, grade }) => [packageId, grade]));
+
+  return (packageId, instantMs) => {
+    const laterChange = tracking.gradeChanges.find(
+      (change) => change.packageId === packageId && change.changedAtMs > instantMs,
+    );
+    return laterChange?.previousGrade ?? grades.get(packageId) ?? 'system';
+  };
+}
+
+/** Replaces the rows that were provisional in `previous` with those of `step`. */
+async function saveStep(sql: SqlConnection, previous: Tracking, step: TimelineStep): Promise<void> {
+  const endMs = step.tracking.lastProcessedAtMs;
+  const sessionsStartMs = previous.parser?.session?.startMs ?? previous.checkpointMs;
+  await replaceUsageEvents(sql, { startMs: previous.checkpointMs, endMs }, step.events);
+  await replaceSessions(sql, { startMs: sessionsStartMs, endMs }, step.sessions);
+
+  const [firstMinute] = step.minutes;
+  if (!firstMinute) return;
+  const priorWindow = await loadPriorWindow(sql, firstMinute.minuteMs);
+  await saveSamples(sql, simulateIndexWindows(priorWindow, step.minutes));
+}
+
+/** Stores the events, sessions and samples from the checkpoint to `nowMs`, a day at a time. */
+export async function recordTimeline(
+  sql: SqlConnection,
+  services: TrackingServices,
+  state: TrackedState,
+  run: { events: AndroidEvent[]; nowMs: number; onProgress?: ProgressListener },
+): Promise<TrackedState> {
+  const { checkpointMs: startMs, lastProcessedAtMs, gradeChanges } = state.tracking;
+  const events = addGradeChanges(
+    addAssumedShutdowns(run.events, [startMs + 1, lastProcessedAtMs]),
+    gradeChanges,
+  );
+  const classify = await loadClassifier(sql, services, state, events);
+
+  let { tracking } = state;
+  do {
+    const endMs = Math.min(run.nowMs, floorToMinute(tracking.checkpointMs) + DAY_MS);
+    const step = advanceTimeline(tracking, events, endMs, classify);
+    await saveStep(sql, tracking, step);
+    tracking = step.tracking;
+    if (endMs < run.nowMs) run.onProgress?.((endMs - startMs) / (run.nowMs - startMs));
+  } while (tracking.lastProcessedAtMs < run.nowMs);
+  return { ...state, tracking };
+}
