@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/calendar/duration';
-import { processUsage } from '../../src/processing/processUsage';
+import { refreshUsage } from '../../src/processing/refreshUsage';
 import type { PermissionName } from '../../src/services/Permissions';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { Emitter } from '../fakes/Emitter';
@@ -82,7 +82,7 @@ export class PhoneSimulator extends Emitter {
     try {
       for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
         clock.advanceTo(clock.getNowMs() + MINUTE_MS);
-        await processUsage(this.services);
+        await refreshUsage(this.services);
       }
     } finally {
       clock.advanceTo(recorder.nowMs);

@@ -24,17 +24,11 @@ function createBrowserServices(sqlJs: SqlJsStatic): FakeServices {
 
 async function buildSnapshot(sqlJs: SqlJsStatic, options: PreviewOptions): Promise<Snapshot> {
   const { scenario = 'five-weeks', time = moment().format('YYYY-MM-DD'), theme } = options;
-  const cacheKey = [scenario, time, theme, options.language].join();
-  const cachedSnapshot = options.cache ? await get<Snapshot>(cacheKey) : undefined;
-  if (cachedSnapshot) return cachedSnapshot;
-
   const [date, timeOfDay = SCENARIOS[scenario].timeOfDay] = time.split('T');
   const services = createBrowserServices(sqlJs);
   services.deviceInfo.languageCode = options.language ?? navigator.language.slice(0, 2);
   await buildScenario(services, SCENARIOS[scenario], Date.parse(`${date}T${timeOfDay}`), theme);
-  const snapshot = await createSnapshot(services);
-  if (options.cache) await set(cacheKey, snapshot);
-  return snapshot;
+  return createSnapshot(services);
 }
 
 /** Returns the saved phone, or a new one when `options` names a scenario or none is saved. */
@@ -46,6 +40,7 @@ export async function loadPreviewServices(options: PreviewOptions): Promise<Fake
   const snapshot = savedSnapshot ?? (await buildSnapshot(sqlJs, options));
   if (!savedSnapshot) await set(SAVED_PHONE_KEY, snapshot);
 
+  // New services, as in a new process: the ones that built the scenario hold an open connection.
   const services = createBrowserServices(sqlJs);
   restoreSnapshot(services, snapshot);
   return services;

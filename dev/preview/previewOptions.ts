@@ -13,8 +13,6 @@ const previewOptionsSchema = z.object({
   language: z.enum(LANGUAGES).optional(),
   /** Enlarges text, approximating Android's font size setting. */
   textScale: z.coerce.number().min(1).max(2).optional(),
-  /** Reuses this browser profile's earlier build of the same scenario. */
-  cache: z.stringbool().optional(),
 });
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;
 

@@ -40,9 +40,9 @@ const FIVE_WEEKS: Scenario = {
   onboardedHoursAgo: 35 * 24,
   profilesByDaysAgo: {
     // The first of these comes before any shield and is missed; shields cover the other two.
-    31: createProfile(66, 150, 235),
+    31: createProfile(66, 120, 190),
     17: createProfile(96, 170, 90),
-    3: createProfile(61, 140, 205),
+    3: createProfile(61, 110, 175),
     0: createProfile(62, 70, 10),
   },
   accessGap: { fromHoursAgo: 10 * 24 + 6, toHoursAgo: 10 * 24 },

@@ -1,4 +1,4 @@
-import { test as baseTest, type BrowserContext, type Page } from '@playwright/test';
+import { test, type BrowserContext, type Page } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
@@ -31,24 +31,10 @@ const settings = z
   .parse(process.env);
 const [width, height] = settings.VIEWPORT.split('x').map(Number) as [number, number];
 
-// The states share one browser profile, so that each scenario is built once.
-const test = baseTest.extend<object, { profile: BrowserContext }>({
-  profile: [
-    async ({ browser }, provide, { project }) => {
-      const { baseURL, locale, timezoneId, contextOptions } = project.use;
-      const options = { baseURL, locale, timezoneId, ...contextOptions, deviceScaleFactor: 2 };
-      const context = await browser.newContext(options);
-      await provide(context);
-      await context.close();
-    },
-    { scope: 'worker' },
-  ],
-});
-
-async function openPhonePage(profile: BrowserContext): Promise<Page> {
-  const page = await profile.newPage();
+async function openPhonePage(context: BrowserContext): Promise<Page> {
+  const page = await context.newPage();
   await page.setViewportSize({ width, height });
-  const session = await profile.newCDPSession(page);
+  const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
   return page;
 }
@@ -80,15 +66,16 @@ async function growToContent(page: Page): Promise<void> {
 export function defineScreenshots(screenName: string, states: Record<string, ScreenState>): void {
   const screenDirectory = path.join(OUTPUT_DIRECTORY, screenName);
   const imagePaths: string[] = [];
+  test.use({ deviceScaleFactor: 2 });
 
   for (const [stateName, { arrange, isFullHeight, ...options }] of Object.entries(states)) {
-    test(`${screenName} ${stateName}`, async ({ profile }) => {
+    test(`${screenName} ${stateName}`, async ({ context }) => {
       mkdirSync(screenDirectory, { recursive: true });
       for (const language of settings.LOCALE ? [settings.LOCALE] : LANGUAGES) {
-        const page = await openPhonePage(profile);
+        const page = await openPhonePage(context);
         const problems = collectConsoleProblems(page);
         const app = new AppDriver(page);
-        await app.open({ ...options, language, textScale: settings.TEXT_SCALE, cache: true });
+        await app.open({ ...options, language, textScale: settings.TEXT_SCALE });
         await arrange?.(app);
         await page.mouse.move(0, 0);
         if (isFullHeight) await growToContent(page);
