@@ -1,0 +1,56 @@
+import { readText, runAutolinking } from './androidProject';
+
+describe('expo-background-task', () => {
+  const scheduler = readText(
+    'node_modules/expo-background-task/android/src/main/java/expo/modules/backgroundtask',
+    'BackgroundTaskScheduler.kt',
+  );
+
+  it('schedules its worker without a network constraint', () => {
+    expect(scheduler).not.toMatch(/NetworkType|setConstraints/);
+  });
+
+  it('ignores finished runs when it looks for the scheduled one', () => {
+    expect(scheduler).toContain('workInfos.firstOrNull { !it.state.isFinished }');
+  });
+
+  it('is built from the patched source, not from its prebuilt archive', () => {
+    expect(runAutolinking('resolve').configuration.buildFromSource).toContain(
+      'expo-background-task',
+    );
+  });
+});
+
+describe('react-native-android-widget', () => {
+  const sourceDirectory = 'node_modules/react-native-android-widget/android/src/main';
+  const readJava = (name) => readText(sourceDirectory, 'java/com/reactnativeandroidwidget', name);
+
+  it.each(['AndroidManifest.xml', 'AndroidManifestNew.xml'])(
+    'declares no provider in %s',
+    (name) => {
+      expect(readText(sourceDirectory, name)).not.toContain('<provider');
+    },
+  );
+
+  it('writes no image file when it draws a widget', () => {
+    expect(readJava('RNWidget.java')).not.toMatch(
+      /RNWidgetImageProvider|storeCollection|setImageViewUri/,
+    );
+  });
+
+  it('hands the light and the dark bitmap to the launcher at a bounded size', () => {
+    const [drawWidget] = readJava('RNWidget.java').match(/void drawWidget\([^]+?\n {4}\}/);
+    expect(drawWidget).toContain('setImageViewBitmap');
+    expect(drawWidget.match(/drawViewTo\w+/g)).toEqual(Array(2).fill('drawViewToBoundedBitmap'));
+  });
+
+  it('draws a widget whose launcher reports no size', () => {
+    expect(readJava('RNWidgetUtil.java')).toContain('sizeDp > 0 ? sizeDp : FALLBACK_SIZE_DP');
+  });
+
+  it('opens a link only in Dorong', () => {
+    expect(readJava('RNWidgetProvider.java')).toContain(
+      'intent.setPackage(context.getPackageName())',
+    );
+  });
+});
