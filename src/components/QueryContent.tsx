@@ -8,6 +8,19 @@ import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { MessageState } from './MessageState';
 
+export function LoadingState(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      size="large"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
+}
+
 interface QueryContentProps<Data> {
   query: Query<Data>;
   children: (data: Data) => ReactNode;
@@ -16,17 +29,9 @@ interface QueryContentProps<Data> {
 /** Shows the loading state, the error state with Retry, or `children` with the data. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   switch (query.state) {
     case 'loading':
-      return (
-        <ActivityIndicator
-          aria-label={t('loading')}
-          size="large"
-          color={colors.primary}
-          style={styles.spinner}
-        />
-      );
+      return <LoadingState />;
     case 'error':
       return (
         <MessageState

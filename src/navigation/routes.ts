@@ -3,7 +3,11 @@ import type { LocalDate } from '../domain/calendar/localDate';
 /** A screen with parameters types its props as React Navigation's `StaticScreenProps<Params>`. */
 export type RootStackParamList = {
   StorageFailure: undefined;
-  Onboarding: undefined;
+  OnboardingIntro: undefined;
+  OnboardingUsageAccess: undefined;
+  OnboardingNotifications: undefined;
+  OnboardingOverlay: undefined;
+  OnboardingGoals: undefined;
   Home: undefined;
   IndexDetail: undefined;
   AppGrades: undefined;

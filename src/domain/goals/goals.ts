@@ -48,3 +48,14 @@ export type GoalName = (typeof GOAL_NAMES)[number];
 /** Records that `goal` needs no further notice on `date`. */
 export const goalNoticeSchema = z.object({ date: localDateSchema, goal: z.enum(GOAL_NAMES) });
 export type GoalNotice = z.infer<typeof goalNoticeSchema>;
+
+export function clampToRange(value: number, range: GoalRange): number {
+  return Math.min(range.max, Math.max(range.min, value));
+}
+
+/** Returns the next multiple of `range.step` in `direction`. NaN gives `range.min`. */
+export function stepWithinRange(value: number, direction: 1 | -1, range: GoalRange): number {
+  if (Number.isNaN(value)) return range.min;
+  const round = direction === 1 ? Math.floor : Math.ceil;
+  return clampToRange((round(value / range.step) + direction) * range.step, range);
+}

@@ -1,0 +1,80 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { GoalsScreen } from '../screens/goals/GoalsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { GoalsSetupScreen } from '../screens/onboarding/GoalsSetupScreen';
+import { IntroScreen } from '../screens/onboarding/IntroScreen';
+import {
+  NotificationsScreen,
+  OverlayScreen,
+  UsageAccessScreen,
+} from '../screens/onboarding/permissionScreens';
+import { LoadingScreen } from '../screens/startup/LoadingScreen';
+import { StorageFailureScreen } from '../screens/startup/StorageFailureScreen';
+import type { StatusState } from '../store/statusStore';
+import { useStatusStore } from '../store/useStatus';
+import { useAppTheme } from '../theme/appTheme';
+import type { RootStackParamList } from './routes';
+import { useHomeLink } from './useHomeLink';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function selectPhase({
+  status,
+  storageFailure,
+}: StatusState): 'loading' | 'failed' | 'onboarding' | 'ready' {
+  if (storageFailure) return 'failed';
+  if (!status) return 'loading';
+  return status.settings.onboarded ? 'ready' : 'onboarding';
+}
+
+export function RootNavigator(): ReactElement {
+  const phase = useStatusStore(selectPhase);
+  const { colors, dark } = useAppTheme();
+  const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  useHomeLink(navigationRef);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, dark],
+  );
+
+  if (phase === 'loading') return <LoadingScreen />;
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={hideSplashScreen}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        {phase === 'failed' && (
+          <Stack.Screen name="StorageFailure" component={StorageFailureScreen} />
+        )}
+        {phase === 'onboarding' && (
+          <Stack.Group>
+            <Stack.Screen name="OnboardingIntro" component={IntroScreen} />
+            <Stack.Screen name="OnboardingUsageAccess" component={UsageAccessScreen} />
+            <Stack.Screen name="OnboardingNotifications" component={NotificationsScreen} />
+            <Stack.Screen name="OnboardingOverlay" component={OverlayScreen} />
+            <Stack.Screen name="OnboardingGoals" component={GoalsSetupScreen} />
+          </Stack.Group>
+        )}
+        {phase === 'ready' && (
+          <Stack.Group>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Goals" component={GoalsScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

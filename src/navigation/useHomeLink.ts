@@ -1,0 +1,18 @@
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import type { RootStackParamList } from './routes';
+
+const HOME_LINK = 'dorong://home';
+
+/** Pops to Home when the widget or the notification opens the running app. A cold start is there already. */
+export function useHomeLink(navigationRef: NavigationContainerRef<RootStackParamList>): void {
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      const hasHome =
+        navigationRef.isReady() && navigationRef.getRootState()?.routeNames.includes('Home');
+      if (url === HOME_LINK && hasHome) navigationRef.dispatch(StackActions.popTo('Home'));
+    });
+    return () => subscription.remove();
+  }, [navigationRef]);
+}

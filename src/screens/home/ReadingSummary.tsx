@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Sentence } from '../../components/Sentence';
+import { Touchable } from '../../components/Touchable';
+import type { Reading } from '../../domain/status';
+import {
+  formatBuilding,
+  formatReason,
+  formatReasonMarkup,
+  formatRecovery,
+} from '../../i18n/statusText';
+import { useLanguage } from '../../store/useSettings';
+import { useStatusStore } from '../../store/useStatus';
+import { useAppTheme } from '../../theme/appTheme';
+import { RADII, SPACING } from '../../theme/layout';
+
+function ProgressChip({ label }: { label: string }): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.chip, { backgroundColor: colors.primaryContainer }]}>
+      <Icon name="progress-clock" size={16} color="onPrimaryContainer" />
+      <AppText variant="labelMedium" color="onPrimaryContainer" style={styles.chipLabel}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** The reason line and the recovery estimate. */
+export function ReadingSummary({ reading }: { reading: Reading }): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const progress = useStatusStore((state) => state.progress);
+  const recovery = formatRecovery(reading, language);
+  return (
+    <View style={styles.summary}>
+      {progress !== null && (
+        <ProgressChip label={t('catchingUp', { percent: Math.round(progress * 100) })} />
+      )}
+      {progress === null && reading.buildingHours !== null && (
+        <ProgressChip label={formatBuilding(reading.buildingHours, language)} />
+      )}
+      <Touchable
+        aria-label={`${formatReason(reading.reason, language)}, ${recovery}`}
+        accessibilityHint={t('ring.hint')}
+        onPress={() => navigation.navigate('IndexDetail')}
+        style={styles.reason}
+      >
+        <Sentence isCentered>{formatReasonMarkup(reading.reason, language)}</Sentence>
+        <View style={styles.recovery}>
+          <Icon
+            name={reading.recovery ? 'moon-waning-crescent' : 'check'}
+            size={16}
+            color={reading.recovery ? 'rest' : 'bandHigh'}
+          />
+          <AppText color="onSurfaceVariant" style={styles.recoveryText}>
+            {recovery}
+          </AppText>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, marginTop: -SPACING.sm },
+  chip: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADII.medium,
+  },
+  chipLabel: { flexShrink: 1, fontWeight: '500' },
+  reason: { gap: SPACING.xs, paddingVertical: SPACING.xs, borderRadius: RADII.medium },
+  recovery: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  recoveryText: { flexShrink: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MascotPond } from '../../components/mascot/MascotPond';
+import { MessageState } from '../../components/MessageState';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../theme/layout';
+
+export function FirstImportScreen({ fraction }: { fraction: number }): ReactElement {
+  const { t } = useTranslation('onboarding');
+  return (
+    <Screen>
+      <MessageState
+        illustration={<MascotPond stage="egg" band="high" size={150} isAnimated />}
+        title={t('firstImport.title')}
+        message={t('firstImport.message')}
+      >
+        <View style={styles.progress}>
+          <ProgressBar fraction={fraction} label={t('firstImport.title')} />
+        </View>
+      </MessageState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { width: 200, marginTop: SPACING.md } });

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { GoalsForm } from '../../components/goalsForm/GoalsForm';
+import { useGoalsForm } from '../../components/goalsForm/useGoalsForm';
+import { NoteLine } from '../../components/NoteLine';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/toast';
+import { useUnsavedEditsGuard } from '../../components/useUnsavedEditsGuard';
+import { useGoalActions } from '../../store/useGoals';
+import { FirstImportScreen } from './FirstImportScreen';
+import { StepHeader } from './StepHeader';
+
+export function GoalsSetupScreen(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { completeOnboarding } = useGoalActions();
+  const { control, handleSubmit, formState } = useGoalsForm();
+  const [importedFraction, setImportedFraction] = useState(0);
+  const discardDialog = useUnsavedEditsGuard(formState.isDirty);
+  const submit = handleSubmit((values) =>
+    completeOnboarding(values, setImportedFraction).catch(() =>
+      showToast(t('common:saveError'), 'error'),
+    ),
+  );
+
+  if (formState.isSubmitting) return <FirstImportScreen fraction={importedFraction} />;
+  return (
+    <Screen
+      header={<StepHeader stepNumber={5} />}
+      footer={
+        <Button
+          label={t('goals.finish')}
+          isDisabled={Object.keys(formState.errors).length > 0}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <GoalsForm control={control} />
+      <NoteLine>{t('goals.note')}</NoteLine>
+      <ConfirmDialog {...discardDialog} />
+    </Screen>
+  );
+}

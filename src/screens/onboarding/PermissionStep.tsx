@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { Sentence } from '../../components/Sentence';
+import { useSystemSettings } from '../../components/useSystemSettings';
+import type { PermissionName } from '../../services/Permissions';
+import { usePermissions } from '../../store/usePermissions';
+import type { IconName } from '../../theme/icons';
+import { SPACING } from '../../theme/layout';
+import { FeatureRow } from './FeatureRow';
+import { RestrictedSettingsHelp } from './RestrictedSettingsHelp';
+import { StepHeader } from './StepHeader';
+
+interface PermissionStepProps {
+  stepNumber: number;
+  permission: PermissionName;
+  illustration: ReactNode;
+  featureIcons: [IconName, IconName];
+  onContinue: () => void;
+}
+
+function StepActions({
+  permission,
+  onContinue,
+}: Pick<PermissionStepProps, 'permission' | 'onContinue'>): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { requestPermission } = useSystemSettings();
+  const isGranted = usePermissions().granted[permission];
+
+  if (isGranted) {
+    return (
+      <>
+        <View accessible aria-live="polite" style={styles.granted}>
+          <Icon name="check-circle" size={20} color="bandHigh" />
+          <AppText style={styles.grantedText}>{t(`${permission}.granted`)}</AppText>
+        </View>
+        <Button label={t('continue')} onPress={onContinue} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t(`${permission}.request`)}
+        trailingIcon={permission === 'notifications' ? undefined : 'open-in-new'}
+        onPress={() => requestPermission(permission)}
+      />
+      {permission === 'usageAccess' ? (
+        <>
+          <Button label={t('continue')} isDisabled onPress={onContinue} />
+          <AppText variant="labelMedium" color="onSurfaceVariant" isCentered>
+            {t('usageAccess.requiredNote')}
+          </AppText>
+        </>
+      ) : (
+        <Button variant="text" label={t('skip')} onPress={onContinue} />
+      )}
+    </>
+  );
+}
+
+/** Explains one permission and asks for it. Only usage access cannot be skipped. */
+export function PermissionStep({
+  stepNumber,
+  permission,
+  illustration,
+  featureIcons,
+  onContinue,
+}: PermissionStepProps): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const isGranted = usePermissions().granted[permission];
+  const text = t(permission, { returnObjects: true });
+  return (
+    <Screen
+      header={<StepHeader stepNumber={stepNumber} />}
+      footer={<StepActions permission={permission} onContinue={onContinue} />}
+    >
+      {illustration}
+      <View>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {t(permission === 'usageAccess' ? 'required' : 'optional')}
+        </AppText>
+        <Sentence role="heading" variant="headlineLarge">
+          {text.title}
+        </Sentence>
+      </View>
+      <AppText variant="bodyLarge" color="onSurfaceVariant">
+        {text.purpose}
+      </AppText>
+      <FeatureRow icon={featureIcons[0]} text={text.firstFeature} />
+      <FeatureRow icon={featureIcons[1]} text={text.secondFeature} />
+      {permission !== 'notifications' && !isGranted && <RestrictedSettingsHelp />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  granted: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  grantedText: { flexShrink: 1 },
+});

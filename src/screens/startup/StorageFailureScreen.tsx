@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconBadge } from '../../components/IconBadge';
+import { MessageState } from '../../components/MessageState';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/toast';
+import type { Failure } from '../../store/statusStore';
+import { useStatusStore } from '../../store/useStatus';
+import { useStorageRecovery } from '../../store/useStorageRecovery';
+import type { IconName } from '../../theme/icons';
+
+const FAILURE_ICONS: Record<Failure, IconName> = {
+  keyStoreUnavailable: 'key-outline',
+  encryptionUnavailable: 'lock-open-variant-outline',
+  keyLost: 'key-outline',
+  corrupt: 'database-alert-outline',
+  diskFull: 'harddisk',
+  newerVersion: 'update',
+  unknown: 'alert-circle-outline',
+};
+
+/** After any other failure the data is intact, so erasing it is not offered. */
+const PERMANENT_FAILURES: Failure[] = ['keyLost', 'corrupt'];
+
+export function StorageFailureScreen(): ReactElement {
+  const { t } = useTranslation(['startup', 'common']);
+  const failure = useStatusStore((state) => state.storageFailure) ?? 'unknown';
+  const { retry, eraseDatabase } = useStorageRecovery();
+  const [isBusy, setIsBusy] = useState(false);
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+
+  async function runRecovery(recovery: () => Promise<void>): Promise<void> {
+    setIsBusy(true);
+    await recovery().catch(() => showToast(t('erase.error'), 'error'));
+    setIsBusy(false);
+    setIsConfirmingErase(false);
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('common:retry')}
+            icon="refresh"
+            isBusy={isBusy}
+            onPress={() => void runRecovery(retry)}
+          />
+          {PERMANENT_FAILURES.includes(failure) && (
+            <Button
+              variant="destructiveText"
+              label={t('erase.action')}
+              onPress={() => setIsConfirmingErase(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <MessageState
+        illustration={<IconBadge name={FAILURE_ICONS[failure]} />}
+        title={t(`failure.${failure}.title`)}
+        message={t(`failure.${failure}.message`)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingErase}
+        title={t('erase.title')}
+        message={t('erase.message')}
+        confirmLabel={t('erase.confirm')}
+        isBusy={isBusy}
+        onConfirm={() => void runRecovery(eraseDatabase)}
+        onCancel={() => setIsConfirmingErase(false)}
+      />
+    </Screen>
+  );
+}

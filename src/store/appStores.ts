@@ -1,0 +1,83 @@
+import { createContext, useContext } from 'react';
+import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { MINUTE_MS } from '../domain/calendar/duration';
+import type { Flags } from '../services/FlagCache';
+import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { createPermissionsStore, type PermissionsState } from './permissionsStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createStatusStore, type StatusState } from './statusStore';
+import { watchDatabase } from './watchDatabase';
+
+export interface AppStores {
+  permissionsStore: StoreApi<PermissionsState>;
+  settingsStore: StoreApi<SettingsState>;
+  statusStore: StoreApi<StatusState>;
+}
+
+export const AppStoresContext = createContext<AppStores | null>(null);
+
+export function useAppStores(): AppStores {
+  const stores = useContext(AppStoresContext);
+  if (!stores) throw new Error('useAppStores requires an AppStoresContext provider.');
+  return stores;
+}
+
+export function createAppStores(services: Services): AppStores {
+  return {
+    permissionsStore: createPermissionsStore(services),
+    settingsStore: createSettingsStore(services),
+    statusStore: createStatusStore(services),
+  };
+}
+
+function selectFlags({ theme, language, onboarded }: Flags): Flags {
+  return { theme, language, onboarded };
+}
+
+/** Shows what is stored first, and only then processes new usage. */
+export async function reloadAppStores({ permissionsStore, statusStore }: AppStores): Promise<void> {
+  // The first screen needs the permissions, but a failed check must not hold it back.
+  await permissionsStore.getState().check().catch(console.warn);
+  await statusStore.getState().load();
+  await statusStore.getState().refresh();
+}
+
+/** Keeps `stores` current: at start, on return to the foreground, and each minute while there. */
+export function startAppStores(services: Services, stores: AppStores): Unsubscribe {
+  const { appLifecycle, flagCache } = services;
+  const { settingsStore, statusStore } = stores;
+  const { applySettings } = settingsStore.getState();
+  const { load, refresh } = statusStore.getState();
+
+  const subscriptions = [
+    statusStore.subscribe(({ status }, previous) => {
+      if (status && status !== previous.status) applySettings(status.settings);
+    }),
+    settingsStore.subscribe(({ settings }, previous) => {
+      const flags = selectFlags(settings);
+      if (shallow(flags, selectFlags(previous.settings))) return;
+      void (flags.onboarded ? flagCache.saveFlags(flags) : flagCache.clearFlags()).catch(
+        console.warn,
+      );
+    }),
+    watchDatabase(services, load),
+    appLifecycle.onForegroundChange((isForeground) => {
+      if (isForeground) void reloadAppStores(stores);
+    }),
+  ];
+  const refreshTimer = setInterval(() => {
+    if (appLifecycle.isForeground()) void refresh();
+  }, MINUTE_MS);
+
+  flagCache.loadFlags().then((flags) => {
+    if (flags && !statusStore.getState().status) applySettings(flags);
+  }, console.warn);
+  void reloadAppStores(stores);
+
+  return () => {
+    clearInterval(refreshTimer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

@@ -1,0 +1,40 @@
+import { listAppGrades } from '../db/repositories/appGradeRepository';
+import type { GoalValues } from '../domain/goals/goals';
+import { syncInstalledApps } from '../processing/gradeApps';
+import { completeOnboarding, saveGoals } from '../processing/userChanges';
+import type { SqlConnection } from '../services/Database';
+import { reloadAppStores, useAppStores } from './appStores';
+import { useServices } from './ServicesContext';
+import { useDatabaseQuery, type Query } from './useDatabaseQuery';
+
+/** Each action rejects when it fails. After a save, processing continues in the background. */
+interface GoalActions {
+  saveGoals(values: GoalValues): Promise<void>;
+  /** Also imports Android's history, and reports the imported fraction to `onProgress`. */
+  completeOnboarding(values: GoalValues, onProgress: (fraction: number) => void): Promise<void>;
+}
+
+export function useGoalActions(): GoalActions {
+  const services = useServices();
+  const stores = useAppStores();
+  return {
+    async saveGoals(values) {
+      await saveGoals(services, values);
+      void reloadAppStores(stores);
+    },
+    async completeOnboarding(values, onProgress) {
+      await syncInstalledApps(services);
+      await completeOnboarding(services, values, { onProgress });
+      // Awaited, so that the import screen stays until Home replaces it.
+      await reloadAppStores(stores);
+    },
+  };
+}
+
+async function countManagedApps(sql: SqlConnection): Promise<number> {
+  return (await listAppGrades(sql)).filter((app) => app.grade === 'managed').length;
+}
+
+export function useManagedAppCount(): Query<number> {
+  return useDatabaseQuery(countManagedApps);
+}

@@ -1,0 +1,14 @@
+import { reloadAppStores, useAppStores } from './appStores';
+import { useServices } from './ServicesContext';
+
+interface StorageRecovery {
+  retry(): Promise<void>;
+  /** Replaces the unreadable database. The new one imports the history that Android still holds. */
+  eraseDatabase(): Promise<void>;
+}
+
+export function useStorageRecovery(): StorageRecovery {
+  const { database } = useServices();
+  const stores = useAppStores();
+  return { retry: () => reloadAppStores(stores), eraseDatabase: () => database.erase(0) };
+}
