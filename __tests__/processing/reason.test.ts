@@ -1,0 +1,96 @@
+import {
+  createTestPhone,
+  ESSENTIAL_APP,
+  MANAGED_APP,
+  NEUTRAL_APP,
+  type TestPhone,
+} from '../support/createTestPhone';
+
+async function readAfter(script: (phone: TestPhone) => void) {
+  const phone = await createTestPhone();
+  script(phone);
+  await phone.process();
+  return phone.loadReading();
+}
+
+it('names rest when it outweighs use', async () => {
+  const { reason, hourChange } = await readAfter((phone) => {
+    phone.runApp(MANAGED_APP, 75);
+    phone.rest(45);
+  });
+
+  expect(reason).toEqual({ kind: 'rest', minutes: 45, isContinuous: true, change: 11 });
+  expect(hourChange).toBe(5);
+});
+
+it('names a managed session of half the hour although rest added more', async () => {
+  const { reason } = await readAfter((phone) => {
+    phone.runApp(MANAGED_APP, 150.3);
+    phone.rest(90);
+    phone.runApp(MANAGED_APP, 30);
+  });
+
+  expect(reason).toMatchObject({ kind: 'use', appLabel: 'TikTok', minutes: 30, change: -9 });
+});
+
+it('gives the whole length of a session and its change over the last hour', async () => {
+  const { reason } = await readAfter((phone) => phone.runApp(MANAGED_APP, 73));
+
+  expect(reason).toMatchObject({ minutes: 73, isContinuous: true, change: -23 });
+});
+
+it('sums several sessions of one app without calling them continuous', async () => {
+  const { reason } = await readAfter((phone) => {
+    phone.runApp(MANAGED_APP, 12);
+    phone.runApp(NEUTRAL_APP, 10);
+    phone.runApp(MANAGED_APP, 12);
+  });
+
+  expect(reason).toMatchObject({
+    appLabel: 'TikTok',
+    minutes: 24,
+    isContinuous: false,
+    change: -6,
+  });
+});
+
+it('does not credit rest that was clamped at 99', async () => {
+  const { reason } = await readAfter((phone) => {
+    phone.rest(300);
+    phone.runApp(NEUTRAL_APP, 10);
+  });
+
+  expect(reason).toMatchObject({ kind: 'use', appLabel: 'Chrome', change: -1 });
+});
+
+it("gives today's longest rest at 99", async () => {
+  const { reason, recovery } = await readAfter((phone) => {
+    phone.rest(200);
+    phone.runApp(NEUTRAL_APP, 5);
+    phone.rest(30);
+  });
+
+  expect(reason).toEqual({ kind: 'fullyRested', longestRestMin: 200 });
+  expect(recovery).toBeNull();
+});
+
+it('gives no figure at 1', async () => {
+  const { reason } = await readAfter((phone) => phone.runApp(MANAGED_APP, 300));
+
+  expect(reason).toEqual({ kind: 'atMinimum', appLabel: 'TikTok' });
+});
+
+it('gives no figure when the change rounds to zero', async () => {
+  const { reason } = await readAfter((phone) => {
+    phone.runApp(ESSENTIAL_APP, 50);
+    phone.runApp(NEUTRAL_APP, 2);
+  });
+
+  expect(reason).toEqual({ kind: 'steady' });
+});
+
+it('counts the running rest in the recovery estimate', async () => {
+  const { recovery } = await readAfter((phone) => phone.rest(30));
+
+  expect(recovery).toEqual({ minutes: 29, targetIndex: 96 });
+});
