@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../e2e/support/findChromium';
 
 interface IconSpec {
   fileName: string;
@@ -59,7 +60,7 @@ async function createIconHtml({ sourceName, cropSize, css = '' }: IconSpec): Pro
 
 async function renderIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   try {
     const page = await browser.newPage();
