@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AppGradesScreen } from '../screens/appGrades/AppGradesScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { GoalsSetupScreen } from '../screens/onboarding/GoalsSetupScreen';
@@ -18,6 +19,7 @@ import {
 } from '../screens/onboarding/permissionScreens';
 import { LoadingScreen } from '../screens/startup/LoadingScreen';
 import { StorageFailureScreen } from '../screens/startup/StorageFailureScreen';
+import { StreakScreen } from '../screens/streak/StreakScreen';
 import type { StatusState } from '../store/statusStore';
 import { useStatusStore } from '../store/useStatus';
 import { useAppTheme } from '../theme/appTheme';
@@ -72,6 +74,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="Home" component={HomeScreen} />
             <Stack.Screen name="Goals" component={GoalsScreen} />
+            <Stack.Screen name="AppGrades" component={AppGradesScreen} />
+            <Stack.Screen name="Streak" component={StreakScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

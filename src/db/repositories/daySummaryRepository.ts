@@ -20,6 +20,14 @@ export function listDaySummaries(
   ]);
 }
 
+/** Returns the date of the oldest summary; null when there is none. */
+export async function findFirstDate(sql: SqlConnection): Promise<LocalDate | null> {
+  const [row] = await sql.selectRows<{ date: LocalDate }>(
+    'SELECT date FROM day_summaries ORDER BY date LIMIT 1',
+  );
+  return row?.date ?? null;
+}
+
 /** Returns the closed days from `firstDate` on, oldest first. */
 export function listClosedDays(sql: SqlConnection, firstDate: LocalDate): Promise<DaySummary[]> {
   return selectEntities(sql, TABLES.daySummaries, 'WHERE date >= ? AND closed ORDER BY date', [

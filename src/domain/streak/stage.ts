@@ -24,3 +24,7 @@ export function getNextStage(
   const stage = STAGES.find((candidate) => STAGE_GOAL_DAYS[candidate] > totalGoalDays);
   return stage ? { stage, remainingGoalDays: STAGE_GOAL_DAYS[stage] - totalGoalDays } : null;
 }
+
+export function isLaterStage(stage: Stage, otherStage: Stage): boolean {
+  return STAGE_GOAL_DAYS[stage] > STAGE_GOAL_DAYS[otherStage];
+}

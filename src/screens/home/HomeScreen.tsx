@@ -12,6 +12,7 @@ import { HomeHeader } from './HomeHeader';
 import { PausedScene, PendingScene, ReadingScene } from './HomeScene';
 import { ReadingSummary } from './ReadingSummary';
 import { RefreshFailureBanner } from './RefreshFailureBanner';
+import { StageCelebration } from './StageCelebration';
 import { StreakButton } from './StreakButton';
 
 export function HomeScreen(): ReactElement {
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactElement {
         <MessageState title={t('noIndex.title')} message={t('noIndex.message')} />
       )}
       {reading && <GoalsTile today={reading.today} goals={goals} />}
+      <StageCelebration />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+export { default as appGrades } from './appGrades.json';
 export { default as common } from './common.json';
 export { default as formats } from './formats.json';
 export { default as goals } from './goals.json';
@@ -5,3 +6,4 @@ export { default as home } from './home.json';
 export { default as onboarding } from './onboarding.json';
 export { default as startup } from './startup.json';
 export { default as status } from './status.json';
+export { default as streak } from './streak.json';

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Mascot } from '../../components/mascot/Mascot';
+import { MascotSilhouette } from '../../components/mascot/MascotSilhouette';
+import { Tile } from '../../components/Tile';
+import { getStage, STAGE_GOAL_DAYS, STAGES, type Stage } from '../../domain/streak/stage';
+import { useAppTheme } from '../../theme/appTheme';
+import { RADII, SPACING } from '../../theme/layout';
+
+const MASCOT_SIZE = 52;
+/** The narrowest stage at a font scale of 1. Stages wrap when they do not fit. */
+const MIN_STAGE_WIDTH = 58;
+
+interface StageItemProps {
+  stage: Stage;
+  totalGoalDays: number;
+}
+
+function StageItem({ stage, totalGoalDays }: StageItemProps): ReactElement {
+  const { t } = useTranslation('streak');
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const name = t(`stageName.${stage}`);
+  const goalDays = STAGE_GOAL_DAYS[stage];
+  const isReached = totalGoalDays >= goalDays;
+  const isCurrent = stage === getStage(totalGoalDays);
+  const reachedLabel = t(isCurrent ? 'stages.current' : 'stages.reached', { stage: name });
+  return (
+    <View
+      accessible
+      aria-label={isReached ? reachedLabel : t('stages.upcoming', { stage: name, goalDays })}
+      style={[
+        styles.stage,
+        { flexBasis: MIN_STAGE_WIDTH * fontScale },
+        isCurrent && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      {isReached ? (
+        <Mascot stage={stage} band="high" size={MASCOT_SIZE} />
+      ) : (
+        <MascotSilhouette stage={stage} size={MASCOT_SIZE} />
+      )}
+      <AppText variant="labelMedium" style={styles.caption}>
+        {name}
+      </AppText>
+      <View style={styles.goalDays}>
+        {isReached && <Icon name="check" size={14} color="primary" />}
+        <AppText variant="numericSmall" color="onSurfaceVariant" style={styles.caption}>
+          {goalDays}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function StagesTile({ totalGoalDays }: { totalGoalDays: number }): ReactElement {
+  const { t } = useTranslation('streak');
+  return (
+    <Tile>
+      <View>
+        <AppText role="heading" variant="titleMedium">
+          {t('stages.title')}
+        </AppText>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {t('stages.message')}
+        </AppText>
+      </View>
+      <View style={styles.stages}>
+        {STAGES.map((stage) => (
+          <StageItem key={stage} stage={stage} totalGoalDays={totalGoalDays} />
+        ))}
+      </View>
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  stages: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  stage: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    borderRadius: RADII.medium,
+  },
+  caption: { fontSize: 12, lineHeight: 18 },
+  goalDays: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

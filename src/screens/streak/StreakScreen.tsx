@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { getBand } from '../../domain/balance/balanceIndex';
+import type { LocalDate } from '../../domain/calendar/localDate';
+import { useStreakMonth } from '../../store/streakMonth';
+import { usePermissions } from '../../store/usePermissions';
+import { useStatus } from '../../store/useStatus';
+import { CalendarTile } from './CalendarTile';
+import { ShieldTile } from './ShieldTile';
+import { StagesTile } from './StagesTile';
+import { StreakSummary } from './StreakSummary';
+
+export function StreakScreen(): ReactElement {
+  const { t } = useTranslation('streak');
+  const { streak, reading } = useStatus();
+  const { granted } = usePermissions();
+  const [monthStart, setMonthStart] = useState<LocalDate | null>(null);
+  const query = useStreakMonth(monthStart);
+  // As on Home, the mascot sleeps while there is no current index.
+  const band = reading && granted.usageAccess ? getBand(reading.balanceIndex) : 'low';
+  return (
+    <Screen title={t('title')}>
+      <StreakSummary streak={streak} band={band} />
+      <QueryContent query={query}>
+        {(month) => (
+          <>
+            <CalendarTile month={month} onMonthChange={setMonthStart} />
+            <ShieldTile streak={streak} />
+            <StagesTile totalGoalDays={streak.totalGoalDays} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
