@@ -24,6 +24,12 @@ it('reads a trace with a byte order mark, CRLF, quotes and blank lines', () => {
   ]);
 });
 
+it.each([';', '\t'])('reads an upper-case header with the delimiter %j', (delimiter) => {
+  const text = `${HEADER.toUpperCase()}\n1799000000000,15,android,\n`.replaceAll(',', delimiter);
+
+  expect(readTrace(writeInput(text))).toMatchObject([{ eventType: 15, className: null }]);
+});
+
 it.each([
   ['a missing column', 'timestampMs,packageId,className\n', /line 1: the header lacks eventType/],
   ['no rows', `${HEADER}\n`, /line 2: the trace has no events/],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { selectEntities } from '../../src/db/table';
 import { TABLES } from '../../src/db/tables';
 import { MINUTE_MS } from '../../src/domain/calendar/duration';

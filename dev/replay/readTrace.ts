@@ -19,7 +19,10 @@ const rowSchema = z.object({
 
 const gradesSchema = z.record(z.string(), z.enum([...GRADES, 'system']));
 
-function validateHeader(header: string[]): string[] {
+function parseHeader(cells: string[]): string[] {
+  const header = cells.map(
+    (cell) => COLUMNS.find((column) => column.toLowerCase() === cell.toLowerCase()) ?? cell,
+  );
   const missingColumns = COLUMNS.filter((column) => !header.includes(column));
   if (missingColumns.length === 0) return header;
   throw new Error(`line 1: the header lacks ${missingColumns.join(', ')}; expected ${COLUMNS}`);
@@ -28,7 +31,8 @@ function validateHeader(header: string[]): string[] {
 function parseTrace(bytes: Buffer): AndroidEvent[] {
   const rows = parse<{ record: Record<string, string>; info: Info }>(bytes, {
     bom: true,
-    columns: validateHeader,
+    columns: parseHeader,
+    delimiter: [',', ';', '\t'],
     info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,

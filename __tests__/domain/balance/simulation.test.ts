@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { computeMinuteDeltas } from '../../../src/domain/balance/minuteDeltas';
 import { UNITS_PER_POINT } from '../../../src/domain/balance/rates';
 import { PRIOR_MINUTES, simulateIndexWindows } from '../../../src/domain/balance/simulation';
