@@ -3,3 +3,8 @@ declare module '*.css';
 declare module 'sql.js/dist/sql-wasm-browser.js' {
   export { default } from 'sql.js';
 }
+
+declare module '*.wasm' {
+  const asset: string;
+  export default asset;
+}

@@ -3,6 +3,7 @@ import { get, set } from 'idb-keyval';
 import moment from 'moment';
 import type { SqlJsStatic } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
+import sqlWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { SqlJsDriver } from '../fakes/SqlJsDriver';
 import { buildScenario } from '../scenarios/buildScenario';
@@ -34,7 +35,7 @@ async function buildSnapshot(sqlJs: SqlJsStatic, options: PreviewOptions): Promi
 /** Returns the saved phone, or a new one when `options` names a scenario or none is saved. */
 export async function loadPreviewServices(options: PreviewOptions): Promise<FakeServices> {
   const sqlJs = await initSqlJs({
-    locateFile: () => Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri,
+    locateFile: () => Asset.fromModule(sqlWasmAsset).uri,
   });
   const savedSnapshot = options.scenario ? undefined : await get<Snapshot>(SAVED_PHONE_KEY);
   const snapshot = savedSnapshot ?? (await buildSnapshot(sqlJs, options));

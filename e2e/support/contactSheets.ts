@@ -19,7 +19,7 @@ export async function writeContactSheets(
   imagePaths: string[],
   pathPrefix: string,
 ): Promise<string[]> {
-  const page = await browser.newPage();
+  const page = await browser.newPage({ deviceScaleFactor: 1 });
   const sheetPaths: string[] = [];
   for (let firstIndex = 0; firstIndex < imagePaths.length; firstIndex += IMAGES_PER_SHEET) {
     const figures = imagePaths.slice(firstIndex, firstIndex + IMAGES_PER_SHEET).map(renderFigure);

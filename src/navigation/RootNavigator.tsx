@@ -8,8 +8,10 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppGradesScreen } from '../screens/appGrades/AppGradesScreen';
+import { BugReportScreen } from '../screens/bugReport/BugReportScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { GoalsSetupScreen } from '../screens/onboarding/GoalsSetupScreen';
 import { IntroScreen } from '../screens/onboarding/IntroScreen';
 import {
@@ -17,6 +19,7 @@ import {
   OverlayScreen,
   UsageAccessScreen,
 } from '../screens/onboarding/permissionScreens';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { LoadingScreen } from '../screens/startup/LoadingScreen';
 import { StorageFailureScreen } from '../screens/startup/StorageFailureScreen';
 import { StreakScreen } from '../screens/streak/StreakScreen';
@@ -76,6 +79,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Goals" component={GoalsScreen} />
             <Stack.Screen name="AppGrades" component={AppGradesScreen} />
             <Stack.Screen name="Streak" component={StreakScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="BugReport" component={BugReportScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,9 +1,12 @@
 export { default as appGrades } from './appGrades.json';
+export { default as bugReport } from './bugReport.json';
 export { default as common } from './common.json';
 export { default as formats } from './formats.json';
 export { default as goals } from './goals.json';
 export { default as home } from './home.json';
+export { default as licenses } from './licenses.json';
 export { default as onboarding } from './onboarding.json';
+export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as status } from './status.json';
 export { default as streak } from './streak.json';

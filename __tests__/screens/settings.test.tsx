@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestPhone } from '../support/createTestPhone';
+import { flushApp, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
+
+async function openSettings() {
+  const phone = await createTestPhone();
+  phone.rest(60);
+  await phone.onboard();
+  await renderApp(phone);
+  await pressButton('Settings');
+  return phone;
+}
+
+async function pressControl(role: 'radio' | 'switch', name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushApp();
+}
+
+const getStatusBarSwitch = () => screen.getByRole('switch', { name: /status bar/ });
+
+it('stores the chosen theme', async () => {
+  const phone = await openSettings();
+
+  await pressControl('radio', 'Dark');
+
+  expect((await phone.loadState()).settings.theme).toBe('dark');
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+it('switches the language at once', async () => {
+  await openSettings();
+
+  await pressControl('radio', 'Korean');
+
+  expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
+});
+
+it('reports a failed save and keeps the previous choice', async () => {
+  const phone = await openSettings();
+  jest.spyOn(phone.services.database, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await pressControl('radio', 'Dark');
+
+  expect(screen.getByText('That wasn’t saved. Try again.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
+
+it('stores the status-bar switch', async () => {
+  const phone = await openSettings();
+
+  await pressControl('switch', /status bar/);
+
+  expect((await phone.loadState()).settings.statusBarOn).toBe(false);
+});
+
+it('disables the status-bar switch when notifications are denied', async () => {
+  const phone = await openSettings();
+
+  await leaveAndReturn(phone, () => phone.services.permissions.setGranted('notifications', false));
+
+  expect(getStatusBarSwitch()).toBeDisabled();
+  expect(getStatusBarSwitch()).not.toBeChecked();
+});
+
+it('opens the settings page of a granted permission', async () => {
+  const { services } = await openSettings();
+
+  await pressButton(/^Usage access, On/);
+
+  expect(services.permissions.prompts).toEqual([
+    { method: 'openSettings', permission: 'usageAccess' },
+  ]);
+});
+
+it('requests a denied permission', async () => {
+  const phone = await openSettings();
+  const { permissions } = phone.services;
+  await leaveAndReturn(phone, () => permissions.setGranted('overlay', false));
+
+  await pressButton(/^Display over apps, Off/);
+
+  expect(permissions.prompts).toEqual([{ method: 'request', permission: 'overlay' }]);
+});
+
+it('shows the time of the last run', async () => {
+  const phone = await openSettings();
+
+  await leaveAndReturn(phone, () => phone.advanceMinutes(25));
+
+  expect(screen.getByLabelText('Running, Last update: 10:25')).toBeOnTheScreen();
+});
+
+it('shows the last run that had access while tracking is paused', async () => {
+  const phone = await openSettings();
+
+  await leaveAndReturn(phone, () => {
+    phone.services.permissions.setGranted('usageAccess', false);
+    phone.advanceMinutes(25);
+  });
+
+  expect(screen.getByLabelText(/^Paused.*Last update: 10:00$/)).toBeOnTheScreen();
+});
+
+it('links to App info only while the battery is restricted', async () => {
+  const phone = await openSettings();
+  const { permissions } = phone.services;
+  expect(screen.queryByText('Battery use is restricted')).toBeNull();
+
+  await leaveAndReturn(phone, () => (permissions.hasBatteryRestriction = true));
+  await pressButton(/^Battery use is restricted/);
+
+  expect(permissions.prompts).toEqual([{ method: 'openAppInfo', permission: null }]);
+});
+
+it('shows the not-medical notice and the version', async () => {
+  const { services } = await openSettings();
+
+  expect(screen.getByText(/not a medical tool/)).toBeOnTheScreen();
+  expect(screen.getByText(`Version ${services.deviceInfo.appVersion}`)).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import thirdParty from '../../../assets/thirdPartyNotices.json';
+import { AppText } from '../../components/AppText';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Tile } from '../../components/Tile';
+import { SPACING } from '../../theme/layout';
+
+type Notice = (typeof thirdParty.notices)[number];
+
+function NoticeText({ notice }: { notice: Notice }): ReactElement {
+  return (
+    <>
+      <AppText role="heading" variant="titleLarge">
+        {notice.name}
+      </AppText>
+      {notice.copyright ? <AppText>{notice.copyright}</AppText> : null}
+      <AppText variant="bodySmall" color="onSurfaceVariant">
+        {thirdParty.terms[notice.termsIndex]}
+      </AppText>
+    </>
+  );
+}
+
+export function LicensesScreen(): ReactElement {
+  const { t } = useTranslation('licenses');
+  // The notice outlives `isSheetVisible`, so that the sheet keeps its text while it closes.
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function showNotice(selectedNotice: Notice): void {
+    setNotice(selectedNotice);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <Screen title={t('title')} isScrollable={false}>
+      <AppText color="onSurfaceVariant">{t('intro')}</AppText>
+      <Tile isPadded={false} style={styles.tile}>
+        <FlatList
+          data={thirdParty.notices}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item, index }) => (
+            <ListRow
+              title={item.name}
+              subtitle={item.license}
+              hasChevron
+              hasDivider={index > 0}
+              onPress={() => showNotice(item)}
+            />
+          )}
+        />
+      </Tile>
+      <BottomSheet
+        isVisible={isSheetVisible}
+        label={notice?.name ?? t('title')}
+        onDismiss={() => setIsSheetVisible(false)}
+      >
+        {notice && <NoticeText notice={notice} />}
+      </BottomSheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1, marginBottom: SPACING.md } });
