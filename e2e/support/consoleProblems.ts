@@ -6,6 +6,9 @@ const LIBRARY_WARNINGS = [
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
   /\[Reanimated\] Reduced motion setting is enabled/,
+  // react-native-modal, through react-native-web's BackHandler and TouchableWithoutFeedback.
+  /BackHandler is not supported on web/,
+  /Accessing element\.ref was removed in React 19/,
 ];
 
 /** Returns a list that collects each uncaught error, console error and warning of `page`. */

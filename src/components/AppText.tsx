@@ -15,6 +15,13 @@ function joinWords(child: ReactNode): ReactNode {
   return typeof child === 'string' ? joinKoreanWords(child) : child;
 }
 
+/** Gives screen readers Korean text without the word joiners that control its wrapping. */
+export function getSpokenLabel(children: ReactNode): string | undefined {
+  return typeof children === 'string' && joinKoreanWords(children) !== children
+    ? children
+    : undefined;
+}
+
 export function AppText({
   variant = 'bodyMedium',
   color = 'onSurface',
@@ -26,6 +33,7 @@ export function AppText({
   const { colors, typeScale } = useAppTheme();
   return (
     <Text
+      aria-label={getSpokenLabel(children)}
       {...textProps}
       style={[
         typeScale[variant],

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { joinKoreanWords, splitEmphasis } from '../i18n/markup';
+import { joinKoreanWords, splitEmphasis, stripEmphasis } from '../i18n/markup';
 import { useAppTheme } from '../theme/appTheme';
 import { FONT_FAMILIES } from '../theme/typography';
-import { AppText, type AppTextProps } from './AppText';
+import { AppText, getSpokenLabel, type AppTextProps } from './AppText';
 
 /** Heading type is already large, so it grows less than body text, as in Android's own scaling. */
 const MAX_FONT_SCALE = 1.5;
@@ -28,7 +28,12 @@ export function Sentence({
     fontFamily: fontFamily === FONT_FAMILIES.serif ? FONT_FAMILIES.serifMedium : fontFamily,
   };
   return (
-    <AppText variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps}>
+    <AppText
+      aria-label={getSpokenLabel(stripEmphasis(children))}
+      variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+    >
       {splitEmphasis(joinKoreanWords(children)).map(({ text, isEmphasized }, segmentIndex) =>
         isEmphasized ? (
           <Text key={segmentIndex} style={emphasisStyle}>

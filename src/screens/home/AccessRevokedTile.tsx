@@ -28,4 +28,6 @@ export function AccessRevokedTile(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: SPACING.xl, borderRadius: RADII.extraLarge } });
+const styles = StyleSheet.create({
+  tile: { padding: SPACING.xl, gap: SPACING.lg, borderRadius: RADII.extraLarge },
+});

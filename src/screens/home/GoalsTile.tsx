@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     columnGap: SPACING.sm,
   },
   remark: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -43,10 +43,9 @@ export function ReadingScene({ stage, reading }: { stage: Stage; reading: Readin
   const band = getBand(balanceIndex);
   const isFullyRested = balanceIndex === MAX_BALANCE_INDEX;
   const bandLabel = isFullyRested ? t('ring.best') : formatBand(band, language);
+  const noChangeLabel = t(isFullyRested ? 'ring.holdingBest' : 'ring.noChange');
   const changeMarkup =
-    hourChange === 0
-      ? t('ring.noChange')
-      : t('ring.hourChange', { change: formatChange(hourChange) });
+    hourChange === 0 ? noChangeLabel : t('ring.hourChange', { change: formatChange(hourChange) });
 
   return (
     <Pressable
@@ -62,11 +61,15 @@ export function ReadingScene({ stage, reading }: { stage: Stage; reading: Readin
     >
       {isFullyRested && <FullyRestedHalo scale={scale} />}
       <IndexScene balanceIndex={balanceIndex} stage={stage} scale={scale} hasTicks={!isFullyRested}>
-        <RingText variant="titleMedium" color={BAND_TOKENS[band]}>
+        <RingText
+          variant="titleMedium"
+          color={BAND_TOKENS[band]}
+          style={{ marginBottom: SPACING.sm * scale }}
+        >
           {bandLabel}
         </RingText>
         <AnimatedIndex balanceIndex={balanceIndex} scale={scale} />
-        <View style={[styles.change, { marginTop: -SPACING.sm * scale }]}>
+        <View style={[styles.change, { marginTop: -SPACING.lg * scale }]}>
           {hourChange !== 0 && (
             <Icon
               name={hourChange > 0 ? 'arrow-top-right' : 'arrow-bottom-right'}

@@ -27,6 +27,6 @@ export function FeatureRow({ icon, iconColor = 'primary', text }: FeatureRowProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, marginTop: SPACING.xs },
   texts: { flex: 1 },
 });

@@ -80,7 +80,7 @@ export function PermissionStep({
       footer={<StepActions permission={permission} onContinue={onContinue} />}
     >
       {illustration}
-      <View>
+      <View style={styles.heading}>
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {t(permission === 'usageAccess' ? 'required' : 'optional')}
         </AppText>
@@ -99,6 +99,7 @@ export function PermissionStep({
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
   granted: {
     flexDirection: 'row',
     alignItems: 'center',
