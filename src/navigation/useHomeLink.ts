@@ -1,9 +1,8 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { HOME_LINK } from '../domain/outputs/homeLink';
 import type { RootStackParamList } from './routes';
-
-const HOME_LINK = 'dorong://home';
 
 /** Pops to Home when the widget or the notification opens the running app. A cold start is there already. */
 export function useHomeLink(navigationRef: NavigationContainerRef<RootStackParamList>): void {

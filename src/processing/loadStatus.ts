@@ -1,12 +1,13 @@
 import { findAppGrades } from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
-import { listDaySummaries, sumRecentSampleCount } from '../db/repositories/daySummaryRepository';
+import { loadTodayProgress } from '../db/repositories/daySummaryRepository';
 import { findLastValue, listSamples } from '../db/repositories/sampleRepository';
 import {
   findLongestRestMs,
   listScreenOffEvents,
   listSessions,
 } from '../db/repositories/usageRepository';
+import type { AppState } from '../domain/appState';
 import {
   INITIAL_BALANCE_INDEX,
   MAX_BALANCE_INDEX,
@@ -43,15 +44,10 @@ async function loadReason(
   return explainLastHour(balanceIndex, { ...hour, labelsByPackageId });
 }
 
-async function loadToday(
-  sql: SqlConnection,
-  { date }: OpenDay,
-  balanceIndex: number,
-): Promise<TodayTotals> {
-  const [day] = await listDaySummaries(sql, date, date);
-  // Before the day's first completed minute, the current index is the one it started with.
-  const emptyTotals = { screenMin: 0, managedMin: 0, unlocks: 0, checks: 0 };
-  return day ?? { date, startIndex: balanceIndex, minIndex: balanceIndex, ...emptyTotals };
+/** Before the day's first completed minute, the current index is the one it started with. */
+function createEmptyTotals({ date }: OpenDay, balanceIndex: number): TodayTotals {
+  const counts = { screenMin: 0, managedMin: 0, unlocks: 0, checks: 0 };
+  return { date, startIndex: balanceIndex, minIndex: balanceIndex, ...counts };
 }
 
 async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals): Promise<Reading> {
@@ -69,7 +65,7 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
   const sessions = await listSessions(sql, { startMs: hourStartMs, endMs: nowMs });
   const screenOffEvents = await listScreenOffEvents(sql, { startMs: hourStartMs, endMs: nowMs });
   const runningRest = screenOffEvents.find((event) => event.endMs === nowMs);
-  const dataMinutes = await sumRecentSampleCount(sql);
+  const { totals, recentSampleCount: dataMinutes } = await loadTodayProgress(sql, openDay.date);
 
   return {
     balanceIndex,
@@ -82,13 +78,15 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
     recovery: estimateRecovery(balanceIndex, goals.floor, nowMs - (runningRest?.startMs ?? nowMs)),
     buildingHours:
       dataMinutes < WINDOW_MINUTES ? Math.floor((dataMinutes * MINUTE_MS) / HOUR_MS) : null,
-    today: await loadToday(sql, openDay, balanceIndex),
+    today: totals ?? createEmptyTotals(openDay, balanceIndex),
     runningSession: sessions.find((session) => session.endMs === nowMs) ?? null,
   };
 }
 
-export async function loadStatus(sql: SqlConnection): Promise<Status> {
-  const { settings, goals, streak, tracking } = await loadAppState(sql);
+export async function loadStatusForState(
+  sql: SqlConnection,
+  { settings, goals, streak, tracking }: AppState,
+): Promise<Status> {
   return {
     settings,
     goals,
@@ -97,4 +95,8 @@ export async function loadStatus(sql: SqlConnection): Promise<Status> {
     pausedSinceMs: tracking?.pausedSinceMs ?? null,
     reading: tracking && (await loadReading(sql, tracking, goals)),
   };
+}
+
+export async function loadStatus(sql: SqlConnection): Promise<Status> {
+  return loadStatusForState(sql, await loadAppState(sql));
 }

@@ -19,6 +19,8 @@ import { recordTimeline, type ProgressListener } from './recordTimeline';
 export interface ProcessingOptions {
   /** Called after each day of a catch-up. A routine run does not call it. */
   onProgress?: ProgressListener;
+  /** Records nothing until onboarding has finished. */
+  requiresOnboarding?: boolean;
 }
 
 /** The state from which a run records, and the events that it records. */
@@ -95,7 +97,7 @@ function getPausedSinceMs({ tracking }: AppState, run: RunConditions): number | 
 export async function processInTransaction(
   sql: SqlConnection,
   services: TrackingServices,
-  { onProgress }: ProcessingOptions = {},
+  { onProgress, requiresOnboarding }: ProcessingOptions = {},
 ): Promise<AppState> {
   const { clock, usageSource } = services;
   const run: RunConditions = {
@@ -104,6 +106,7 @@ export async function processInTransaction(
     hasAccess: await usageSource.hasAccess(),
   };
   const stored = await loadAppState(sql);
+  if (requiresOnboarding && !stored.settings.onboarded) return stored;
   const input = stored.tracking
     ? await prepareNextRun(sql, services, { ...stored, tracking: stored.tracking }, run)
     : await prepareFirstRun(sql, services, stored, run);

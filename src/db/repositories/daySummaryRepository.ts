@@ -1,5 +1,6 @@
 import type { DaySummary } from '../../domain/calendar/daySummary';
 import type { LocalDate } from '../../domain/calendar/localDate';
+import type { TodayTotals } from '../../domain/status';
 import type { SqlConnection } from '../../services/Database';
 import { saveEntities, selectEntities } from '../table';
 import { TABLES } from '../tables';
@@ -35,13 +36,30 @@ export function listClosedDays(sql: SqlConnection, firstDate: LocalDate): Promis
   ]);
 }
 
-/** Returns the minutes with data in the newest 30 summaries. */
-export async function sumRecentSampleCount(sql: SqlConnection): Promise<number> {
-  const [row] = await sql.selectRows<{ sampleCount: number | null }>(
-    `SELECT sum(sampleCount) AS sampleCount
+export interface TodayProgress {
+  /** Null before the day's first completed minute. */
+  totals: TodayTotals | null;
+  /** The minutes with data in the newest 30 summaries. */
+  recentSampleCount: number;
+}
+
+/** One statement, because the service reads this every minute. */
+export async function loadTodayProgress(
+  sql: SqlConnection,
+  date: LocalDate,
+): Promise<TodayProgress> {
+  const [row] = await sql.selectRows<{ totals: string | null; recentSampleCount: number | null }>(
+    `SELECT sum(sampleCount) AS recentSampleCount,
+       (SELECT json_object('date', date, 'startIndex', startIndex, 'minIndex', minIndex,
+          'screenMin', screenMin, 'managedMin', managedMin, 'unlocks', unlocks, 'checks', checks)
+        FROM day_summaries WHERE date = ?) AS totals
      FROM (SELECT sampleCount FROM day_summaries ORDER BY date DESC LIMIT 30)`,
+    [date],
   );
-  return row?.sampleCount ?? 0;
+  return {
+    totals: JSON.parse(row?.totals ?? 'null'),
+    recentSampleCount: row?.recentSampleCount ?? 0,
+  };
 }
 
 /** Deletes the day, hour and per-app totals of the open day `date`. */

@@ -2,6 +2,11 @@ import type { IndexSample } from '../../domain/balance/indexSample';
 import { UNITS_PER_POINT } from '../../domain/balance/rates';
 import { PRIOR_MINUTES, type PriorWindow } from '../../domain/balance/simulation';
 import { MINUTE_MS, type TimeRange } from '../../domain/calendar/duration';
+import {
+  SPARKLINE_POINT_COUNT,
+  SPARKLINE_STEP_MS,
+  type Sparkline,
+} from '../../domain/outputs/sparkline';
 import type { SqlConnection } from '../../services/Database';
 import { saveEntities, selectEntities } from '../table';
 import { TABLES } from '../tables';
@@ -52,4 +57,19 @@ export async function loadPriorWindow(sql: SqlConnection, minuteMs: number): Pro
     deltaUnits[minuteIndex] = units[rowIndex] ?? 0;
   });
   return { deltaUnits, previousValue: row?.previousValue ?? null };
+}
+
+/** Returns the 24 hours before `endMs` as one row. Steps are aligned, so the points stay the same. */
+export async function loadSparkline(sql: SqlConnection, endMs: number): Promise<Sparkline> {
+  const lastPointMs = Math.floor((endMs - MINUTE_MS) / SPARKLINE_STEP_MS) * SPARKLINE_STEP_MS;
+  const firstPointMs = lastPointMs - (SPARKLINE_POINT_COUNT - 1) * SPARKLINE_STEP_MS;
+  const [row] = await sql.selectRows<{ points: string }>(
+    `WITH RECURSIVE steps (pointMs) AS (
+       SELECT ?1 UNION ALL SELECT pointMs + ${SPARKLINE_STEP_MS} FROM steps WHERE pointMs < ?2
+     )
+     SELECT json_group_array((SELECT value FROM index_samples WHERE minuteMs = pointMs)) AS points
+     FROM steps`,
+    [firstPointMs, lastPointMs],
+  );
+  return JSON.parse(row?.points ?? '[]');
 }

@@ -6,6 +6,7 @@ export { default as goals } from './goals.json';
 export { default as home } from './home.json';
 export { default as licenses } from './licenses.json';
 export { default as onboarding } from './onboarding.json';
+export { default as outputs } from './outputs.json';
 export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as status } from './status.json';

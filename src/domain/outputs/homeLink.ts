@@ -1,0 +1,2 @@
+/** The link that the widget opens. */
+export const HOME_LINK = 'dorong://home';

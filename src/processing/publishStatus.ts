@@ -1,0 +1,33 @@
+import type { Services } from '../services/Services';
+import { loadOutputSnapshot } from './outputs/loadOutputSnapshot';
+import { getOutputCache } from './outputs/outputCache';
+import { publishEdgeLight } from './outputs/publishEdgeLight';
+import { publishGoalNotices } from './outputs/publishGoalNotices';
+import { publishNotification } from './outputs/publishNotification';
+import { publishWidgets } from './outputs/publishWidgets';
+
+/** In order: `scheduleRun` needs the service that the notification starts. */
+const PUBLISHERS = {
+  notification: publishNotification,
+  edgeLight: publishEdgeLight,
+  goalNotices: publishGoalNotices,
+  widgets: publishWidgets,
+};
+
+/**
+ * Brings every output in line with the stored status. Calls run one at a time and each reads the
+ * database in its turn, so older data never replaces newer. It never rejects: a failed output is
+ * logged, and the next call retries it.
+ */
+export function publishStatus(services: Services): Promise<void> {
+  return getOutputCache(services).mutex.runExclusive(async () => {
+    const snapshot = await loadOutputSnapshot(services);
+    for (const [outputName, publishOutput] of Object.entries(PUBLISHERS)) {
+      try {
+        await publishOutput(services, snapshot);
+      } catch (error) {
+        console.warn(`Publishing output "${outputName}" failed.`, error);
+      }
+    }
+  });
+}

@@ -1,0 +1,70 @@
+import { stripEmphasis } from '../i18n/markup';
+import type { WidgetSize } from '../services/WidgetHost';
+import { estimateTextWidthEm } from './fontMetrics';
+
+export const LINE_HEIGHT_EM = 1.2;
+const MIN_FONT_SIZE = 12;
+const BALANCING_STEP_EM = 0.5;
+const NO_BREAK_SPACE = '\u00A0';
+
+export interface FittedSentence {
+  fontSize: number;
+  /** Each line holds whole `<em>` elements. */
+  lines: string[];
+}
+
+/** An emphasized phrase is one word, and so is a number with its unit. */
+function splitWords(sentence: string): string[] {
+  return sentence
+    .replace(/<em>.*?<\/em>|\d [a-z]/g, (phrase) => phrase.replace(/ /g, NO_BREAK_SPACE))
+    .split(/[ \n]+/);
+}
+
+function measureEm(markup: string): number {
+  return estimateTextWidthEm(stripEmphasis(markup));
+}
+
+function wrapWords(words: string[], widthEm: number): string[] {
+  return words.reduce<string[]>((lines, word) => {
+    const extendedLine = `${lines.at(-1)} ${word}`;
+    return lines.length > 0 && measureEm(extendedLine) <= widthEm
+      ? [...lines.slice(0, -1), extendedLine]
+      : [...lines, word];
+  }, []);
+}
+
+/** Wraps at the smallest width that needs no more lines than `widthEm` does. */
+function wrapEvenly(words: string[], widthEm: number): string[] {
+  const lineCount = wrapWords(words, widthEm).length;
+  let evenWidthEm = measureEm(words.join(' ')) / lineCount - BALANCING_STEP_EM;
+  while (wrapWords(words, evenWidthEm).length > lineCount) evenWidthEm += BALANCING_STEP_EM;
+  return wrapWords(words, Math.min(evenWidthEm, widthEm));
+}
+
+/**
+ * Breaks `sentence` into lines at the largest font size that fits `box`. The library has no text
+ * spans, so a coloured figure needs explicit lines. What cannot fit joins the last line.
+ */
+export function fitSentence(
+  sentence: string,
+  box: WidgetSize,
+  maxFontSize: number,
+): FittedSentence {
+  const words = splitWords(sentence);
+  const longestWordEm = Math.max(...words.map(measureEm));
+  const getMaxLineCount = (fontSize: number): number =>
+    Math.floor(box.heightDp / (fontSize * LINE_HEIGHT_EM));
+  const isFitting = (fontSize: number): boolean =>
+    longestWordEm * fontSize <= box.widthDp &&
+    wrapWords(words, box.widthDp / fontSize).length <= getMaxLineCount(fontSize);
+
+  let fontSize = maxFontSize;
+  while (fontSize > MIN_FONT_SIZE && !isFitting(fontSize)) fontSize -= 1;
+
+  const lines = wrapEvenly(words, box.widthDp / fontSize);
+  const lastLineIndex = Math.max(0, Math.min(lines.length, getMaxLineCount(fontSize)) - 1);
+  return {
+    fontSize,
+    lines: [...lines.slice(0, lastLineIndex), lines.slice(lastLineIndex).join(' ')],
+  };
+}
