@@ -22,7 +22,7 @@ function answerPrompt(phone: PhoneSimulator, { method, permission }: PermissionP
 /** Zooms each text element except icons. Unlike Android, it ignores `maxFontSizeMultiplier`. */
 function scaleText(textScale: number): void {
   const style = document.createElement('style');
-  style.textContent = `[dir="auto"]:not([style*="Icons"]) { zoom: ${textScale}; }`;
+  style.textContent = `[dir="auto"]:not([aria-hidden][style*="width"]) { zoom: ${textScale}; }`;
   document.head.append(style);
 }
 

@@ -7,7 +7,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Tile } from '../../components/Tile';
-import { SPACING } from '../../theme/layout';
+import { SPACING, TILE_PADDING } from '../../theme/layout';
 
 type Notice = (typeof thirdParty.notices)[number];
 
@@ -38,17 +38,21 @@ export function LicensesScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} isScrollable={false}>
-      <AppText color="onSurfaceVariant">{t('intro')}</AppText>
       <Tile isPadded={false} style={styles.tile}>
         <FlatList
           data={thirdParty.notices}
           keyExtractor={({ name }) => name}
-          renderItem={({ item, index }) => (
+          ListHeaderComponent={
+            <AppText color="onSurfaceVariant" style={styles.intro}>
+              {t('intro')}
+            </AppText>
+          }
+          renderItem={({ item }) => (
             <ListRow
               title={item.name}
               subtitle={item.license}
               hasChevron
-              hasDivider={index > 0}
+              hasDivider
               onPress={() => showNotice(item)}
             />
           )}
@@ -65,4 +69,7 @@ export function LicensesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  tile: { flex: 1, marginBottom: SPACING.md },
+  intro: { padding: TILE_PADDING },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +10,9 @@ import type { PermissionName } from '../../services/Permissions';
 import { usePermissions } from '../../store/usePermissions';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
+
+/** Above this font scale, the state moves from the row's end to the title, which needs the width. */
+const MAX_TRAILING_FONT_SCALE = 1.3;
 
 const PERMISSION_ROWS: { permission: PermissionName; icon: IconName }[] = [
   { permission: 'usageAccess', icon: 'chart-timeline-variant' },
@@ -24,7 +27,6 @@ function GrantState({ isGranted }: { isGranted: boolean }): ReactElement {
       {isGranted && <Icon name="check" size={18} color="primary" />}
       <AppText
         color={isGranted ? 'onSurfaceVariant' : 'primary'}
-        maxFontSizeMultiplier={1.3}
         style={[styles.stateText, !isGranted && styles.action]}
       >
         {isGranted ? t('permissions.on') : t('common:allow')}
@@ -38,6 +40,7 @@ export function PermissionsTile(): ReactElement {
   const { t } = useTranslation('settings');
   const { granted } = usePermissions();
   const { requestPermission, openPermissionSettings } = useSystemSettings();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_TRAILING_FONT_SCALE;
   return (
     <Tile isPadded={false}>
       {PERMISSION_ROWS.map(({ permission, icon }, rowIndex) => {
@@ -45,6 +48,7 @@ export function PermissionsTile(): ReactElement {
         const title = t(`permissions.${permission}.title`);
         const purpose = t(`permissions.${permission}.purpose`);
         const state = t(isGranted ? 'permissions.on' : 'permissions.off');
+        const grantState = <GrantState isGranted={isGranted} />;
         return (
           <ListRow
             key={permission}
@@ -53,7 +57,8 @@ export function PermissionsTile(): ReactElement {
             subtitle={purpose}
             aria-label={`${title}, ${state}, ${purpose}`}
             accessibilityHint={t('opensSystemSettings')}
-            trailing={<GrantState isGranted={isGranted} />}
+            titleAccessory={isTextLarge && grantState}
+            trailing={!isTextLarge && grantState}
             hasDivider={rowIndex > 0}
             onPress={() => (isGranted ? openPermissionSettings : requestPermission)(permission)}
           />
