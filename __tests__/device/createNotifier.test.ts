@@ -3,6 +3,8 @@ import { createNotifier } from '../../src/device/createNotifier';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { LOW: 'low' },
+  dismissNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -25,7 +27,7 @@ it('posts a notice at once on a silent channel', async () => {
     }),
   );
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: 'unlocks',
+    identifier: 'notice/unlocks',
     content: { title: 'Title', body: 'Text', sound: false },
     trigger: { channelId: 'goals' },
   });
@@ -39,4 +41,15 @@ it('lists a notice silently while the app is in the foreground', async () => {
     shouldShowBanner: false,
     shouldPlaySound: false,
   });
+});
+
+it('dismisses the notices and leaves the status notification', async () => {
+  const identifiers = ['notice/unlocks', 'expo-notifications://foreign_notifications?id=1'];
+  jest
+    .mocked(Notifications.getPresentedNotificationsAsync)
+    .mockResolvedValue(identifiers.map((identifier) => ({ request: { identifier } })) as never);
+  await createNotifier().dismissAllNotices();
+  expect(jest.mocked(Notifications.dismissNotificationAsync).mock.calls).toEqual([
+    ['notice/unlocks'],
+  ]);
 });

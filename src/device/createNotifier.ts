@@ -1,6 +1,7 @@
 import {
   AndroidImportance,
-  dismissAllNotificationsAsync,
+  dismissNotificationAsync,
+  getPresentedNotificationsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
@@ -8,6 +9,7 @@ import {
 import type { Notifier } from '../services/Notifier';
 
 const CHANNEL_ID = 'goals';
+const IDENTIFIER_PREFIX = 'notice/';
 
 export function createNotifier(): Notifier {
   // Without a handler, expo-notifications drops a notice while the app is in the foreground.
@@ -30,12 +32,19 @@ export function createNotifier(): Notifier {
         showBadge: false,
       });
       await scheduleNotificationAsync({
-        identifier: id,
+        identifier: IDENTIFIER_PREFIX + id,
         content: { title, body: text, sound: false },
         trigger: { channelId: CHANNEL_ID },
       });
     },
 
-    dismissAllNotices: () => dismissAllNotificationsAsync(),
+    // dismissAllNotificationsAsync would also remove a status notification that has no service.
+    async dismissAllNotices() {
+      for (const { request } of await getPresentedNotificationsAsync()) {
+        if (request.identifier.startsWith(IDENTIFIER_PREFIX)) {
+          await dismissNotificationAsync(request.identifier);
+        }
+      }
+    },
   };
 }
