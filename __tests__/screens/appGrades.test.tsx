@@ -102,6 +102,15 @@ describe('App Grades', () => {
     expect(listRowLabels()).toContain('Instagram, Managed, Not used today');
   });
 
+  it('says where apps come from when there are none', async () => {
+    const phone = await createTestPhone();
+    phone.services.appCatalog.apps = [];
+    await phone.onboard();
+    await openAppGrades(phone);
+
+    expect(screen.getByText('No apps yet')).toBeOnTheScreen();
+  });
+
   it('keeps the known apps and says so when the installed apps cannot be listed', async () => {
     await openScreen(({ services }) => {
       jest

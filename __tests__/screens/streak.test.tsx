@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveAppState } from '../../src/db/repositories/appStateRepository';
 import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
 import { saveGoals, updateSettings } from '../../src/processing/userChanges';
 import { createTestPhone, MANAGED_APP } from '../support/createTestPhone';
@@ -19,7 +20,7 @@ async function createHatchlingPhone() {
 }
 
 async function openStreak(phone) {
-  await updateSettings(phone.services, { celebratedStage: 'hatchling' });
+  await updateSettings(phone.services, { celebratedStage: 'elder' });
   await renderApp(phone);
   await pressButton(/-day streak|^Hatches in/);
 }
@@ -35,6 +36,23 @@ describe('Streak', () => {
     expect(screen.getByLabelText('2 best streak')).toBeOnTheScreen();
     expect(screen.getByLabelText('3 goal days')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^0 of 2 shields.*next comes in 4 goal days/)).toBeOnTheScreen();
+  });
+
+  it('promises nothing further to an elder with two shields', async () => {
+    const phone = await createTestPhone();
+    await phone.onboard();
+    const streak = {
+      current: 38,
+      best: 38,
+      totalGoalDays: 126,
+      shields: 2,
+      goalDaysSinceShield: 0,
+    };
+    await phone.services.database.write((sql) => saveAppState(sql, { streak }));
+    await openStreak(phone);
+
+    expect(screen.getByText('Fully grown, and staying that way.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^2 of 2 shields.*You hold the most you can/)).toBeOnTheScreen();
   });
 
   it('compares a day with the goals that applied on it', async () => {

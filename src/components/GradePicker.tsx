@@ -57,16 +57,23 @@ export function GradePicker({
       <View style={styles.header}>
         <AppIcon packageId={app.packageId} label={app.label} size={48} />
         <View style={styles.titles}>
-          <AppText role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
-            {app.label}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText
+              role="heading"
+              variant="titleLarge"
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {app.label}
+            </AppText>
+            {app.isCustom && <CustomGradeTag />}
+          </View>
           {subtitle ? (
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {subtitle}
             </AppText>
           ) : null}
         </View>
-        {app.isCustom && <CustomGradeTag />}
       </View>
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {GRADES.map((grade) => (
@@ -83,14 +90,13 @@ export function GradePicker({
       <AppText variant="labelMedium" color="onSurfaceVariant" isCentered style={styles.note}>
         {t('picker.note')}
       </AppText>
-      {app.isCustom && (
-        <Button
-          variant="text"
-          icon="restore"
-          label={t('picker.reset')}
-          onPress={() => saveGrade(presetGrade)}
-        />
-      )}
+      <Button
+        variant="text"
+        icon="restore"
+        label={t('picker.reset')}
+        isDisabled={!app.isCustom}
+        onPress={() => saveGrade(presetGrade)}
+      />
     </BottomSheet>
   );
 }
@@ -98,6 +104,14 @@ export function GradePicker({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.sm },
   titles: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
   options: { gap: SPACING.sm },
   note: { marginVertical: SPACING.xs },
 });

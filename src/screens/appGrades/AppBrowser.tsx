@@ -73,7 +73,7 @@ export function AppBrowser({ apps }: { apps: GradedApp[] }): ReactElement {
       {matchingApps.length > 0 ? (
         <>
           {query === '' && <SectionHeading>{t('order')}</SectionHeading>}
-          <AppList key={filter} apps={matchingApps} onSelect={openPicker} />
+          <AppList apps={matchingApps} criteriaKey={`${filter}:${query}`} onSelect={openPicker} />
         </>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { Tile } from '../../components/Tile';
 import type { GradedApp } from '../../store/appGrades';
@@ -7,13 +7,20 @@ import { AppRow } from './AppRow';
 
 interface AppListProps {
   apps: GradedApp[];
+  /** The list scrolls to the top when this changes. */
+  criteriaKey: string;
   /** Must be stable, since every row receives it. */
   onSelect: (packageId: string) => void;
 }
 
 const getPackageId = (app: GradedApp): string => app.packageId;
 
-export function AppList({ apps, onSelect }: AppListProps): ReactElement {
+export function AppList({ apps, criteriaKey, onSelect }: AppListProps): ReactElement {
+  const listRef = useRef<FlatList<GradedApp>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteriaKey]);
+
   const renderApp = useCallback<ListRenderItem<GradedApp>>(
     ({ item }) => (
       <AppRow
@@ -30,6 +37,7 @@ export function AppList({ apps, onSelect }: AppListProps): ReactElement {
   return (
     <Tile isPadded={false} style={styles.tile}>
       <FlatList
+        ref={listRef}
         data={apps}
         keyExtractor={getPackageId}
         renderItem={renderApp}

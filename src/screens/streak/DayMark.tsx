@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import type { LocalDate } from '../../domain/calendar/localDate';
 import type { DayMarkKind } from '../../domain/streak/streakCalendar';
 import { useAppTheme } from '../../theme/appTheme';
 import type { ColorToken, Palette } from '../../theme/colors';
@@ -66,7 +67,18 @@ function drawMark(kind: DayMarkKind, colors: Palette, hasNumber: boolean): React
         />
       );
     case 'unrated':
-      return <Circle r={18} fill="none" stroke={colors.outline} strokeWidth={0.5 * lineWidth} />;
+      return (
+        <Rect
+          x={-16}
+          y={-16}
+          width={32}
+          height={32}
+          rx={9}
+          fill="none"
+          stroke={colors.outline}
+          strokeWidth={0.6 * lineWidth}
+        />
+      );
   }
 }
 
@@ -75,7 +87,7 @@ interface DayMarkProps {
   kind: DayMarkKind | null;
   size: number;
   /** The date whose day of the month is shown inside the mark. */
-  date?: string;
+  date?: LocalDate;
 }
 
 /** Each kind has its own shape, so that colour is never the only cue. */

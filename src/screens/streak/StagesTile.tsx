@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Mascot } from '../../components/mascot/Mascot';
@@ -11,8 +11,6 @@ import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
 
 const MASCOT_SIZE = 52;
-/** The narrowest stage at a font scale of 1. Stages wrap when they do not fit. */
-const MIN_STAGE_WIDTH = 58;
 
 interface StageItemProps {
   stage: Stage;
@@ -22,7 +20,6 @@ interface StageItemProps {
 function StageItem({ stage, totalGoalDays }: StageItemProps): ReactElement {
   const { t } = useTranslation('streak');
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
   const name = t(`stageName.${stage}`);
   const goalDays = STAGE_GOAL_DAYS[stage];
   const isReached = totalGoalDays >= goalDays;
@@ -32,11 +29,7 @@ function StageItem({ stage, totalGoalDays }: StageItemProps): ReactElement {
     <View
       accessible
       aria-label={isReached ? reachedLabel : t('stages.upcoming', { stage: name, goalDays })}
-      style={[
-        styles.stage,
-        { flexBasis: MIN_STAGE_WIDTH * fontScale },
-        isCurrent && { backgroundColor: colors.primaryContainer },
-      ]}
+      style={[styles.stage, isCurrent && { backgroundColor: colors.primaryContainer }]}
     >
       {isReached ? (
         <Mascot stage={stage} band="high" size={MASCOT_SIZE} />
@@ -81,6 +74,8 @@ const styles = StyleSheet.create({
   stages: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
   stage: {
     flexGrow: 1,
+    minWidth: 58,
+    paddingHorizontal: 2,
     alignItems: 'center',
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
