@@ -3,7 +3,7 @@ import { saveAppState } from '../../src/db/repositories/appStateRepository';
 import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
 import { saveGoals, updateSettings } from '../../src/processing/userChanges';
 import { createTestPhone, MANAGED_APP } from '../support/createTestPhone';
-import { leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
+import { finishTransition, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
 
 const MINUTES_PER_DAY = 1440;
 
@@ -60,6 +60,7 @@ describe('Streak', () => {
     await saveGoals(phone.services, { ...DEFAULT_GOALS, managedMin: 300 });
     await openStreak(phone);
     await pressButton('Monday 1 February, Missed');
+    await finishTransition();
 
     expect(
       screen.getByLabelText('Managed time, 130 min, Goal: up to 120 min, Not kept'),
@@ -71,6 +72,7 @@ describe('Streak', () => {
     await openStreak(await createHatchlingPhone());
     await pressButton('Previous month');
     await pressButton('Friday 29 January, Not rated');
+    await finishTransition();
 
     expect(screen.getByText(/^This was before you set your goals/)).toBeOnTheScreen();
   });
@@ -116,6 +118,7 @@ describe('the stage celebration', () => {
     expect(screen.queryByText('A new stage')).toBeNull();
 
     await leaveAndReturn(phone, () => phone.rest(3 * MINUTES_PER_DAY));
+    await finishTransition();
 
     expect(await screen.findByText('Dorong is a hatchling.')).toBeOnTheScreen();
   });
@@ -124,6 +127,7 @@ describe('the stage celebration', () => {
     const phone = await createHatchlingPhone();
     await renderApp(phone);
     await pressButton('Lovely');
+    await finishTransition();
     screen.unmount();
 
     await renderApp(phone);
