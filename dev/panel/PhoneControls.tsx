@@ -1,6 +1,7 @@
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { toLocalMoment } from '../../src/domain/calendar/localDate';
 import type { PermissionName } from '../../src/services/Permissions';
+import { useEmitter } from '../outputs/useEmitter';
 import { PERMISSION_LABELS, type PhoneSimulator } from '../preview/PhoneSimulator';
 import { PackageId } from '../scenarios/sampleApps';
 
@@ -24,9 +25,8 @@ export function PhoneControls({ phone }: { phone: PhoneSimulator }): ReactElemen
   const { appCatalog, clock, documents, keyStore, permissions } = phone.services;
   const [packageId, setPackageId] = useState<string>(PackageId.TIKTOK);
   const [minutes, setMinutes] = useState(30);
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => phone.subscribe(forceRender), [phone]);
-  useEffect(() => documents.subscribe(forceRender), [documents]);
+  useEmitter(phone);
+  useEmitter(documents);
   const sharedText = documents.sharedTexts.at(-1);
 
   return (

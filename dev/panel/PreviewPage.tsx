@@ -1,4 +1,6 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { GlowOverlay } from '../outputs/GlowOverlay';
+import { Outputs } from '../outputs/Outputs';
 import { formatPreviewUrl } from '../preview/formatPreviewUrl';
 import { onPreviewReady } from '../preview/previewHandle';
 import type { PreviewOptions } from '../preview/previewOptions';
@@ -14,6 +16,7 @@ export function PreviewPage({ options }: { options: PreviewOptions }): ReactElem
       <div className="phone">
         <iframe title="Dorong" src={formatPreviewUrl({ ...options, view: 'app' })} />
         {!phone && <p role="status">Preparing the phone…</p>}
+        {phone && <GlowOverlay edgeLight={phone.services.edgeLight} />}
       </div>
       <aside>
         <h1>Dorong preview</h1>
@@ -28,6 +31,10 @@ export function PreviewPage({ options }: { options: PreviewOptions }): ReactElem
           </nav>
         </section>
         {phone && <PhoneControls phone={phone} />}
+      </aside>
+      <aside>
+        <h2>Notifications and widgets</h2>
+        {phone && <Outputs phone={phone} />}
       </aside>
     </div>
   );

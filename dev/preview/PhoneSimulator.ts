@@ -1,8 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/calendar/duration';
-import { refreshUsage } from '../../src/processing/refreshUsage';
 import type { PermissionName } from '../../src/services/Permissions';
+import type { WidgetSize } from '../../src/services/WidgetHost';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { Emitter } from '../fakes/Emitter';
+import { runScheduledTasks, runWidgetTask } from '../outputs/runAndroidTasks';
 import { EventRecorder, UNLOCK_DURATION_MS } from '../scenarios/EventRecorder';
 
 export const PERMISSION_LABELS: Record<PermissionName, string> = {
@@ -25,7 +26,7 @@ export class PhoneSimulator extends Emitter {
   }
 
   useApp(packageId: string, minutes: number): Promise<void> {
-    return this.leaveDorong((recorder) => recorder.useApp(packageId, minutes * MINUTE_MS), minutes);
+    return this.leaveDorong((recorder) => recorder.useApp(packageId, minutes * MINUTE_MS), 'on');
   }
 
   /** Ends with one unlock. */
@@ -35,6 +36,14 @@ export class PhoneSimulator extends Emitter {
 
   unlockScreen(): Promise<void> {
     return this.lockAndUnlock(BRIEF_SCREEN_OFF_MS);
+  }
+
+  /** Replaces the widgets on the home screen. */
+  async placeWidgets(sizes: WidgetSize[]): Promise<void> {
+    this.services.widgetHost.widgets = [];
+    await Promise.all(
+      sizes.map((size, widgetId) => runWidgetTask(this.services, { ...size, widgetId })),
+    );
   }
 
   setPermission(permission: PermissionName, isGranted: boolean): void {
@@ -63,13 +72,13 @@ export class PhoneSimulator extends Emitter {
       recorder.lockScreen();
       recorder.nowMs += screenOffMs;
       recorder.unlockScreen();
-    }, 0);
+    }, 'off');
   }
 
-  /** Logs the events of `act`, with a background run in each of its first `runCount` minutes. */
+  /** Logs the events of `act`, and starts the runs that Android would start meanwhile. */
   private async leaveDorong(
     act: (recorder: EventRecorder) => void,
-    runCount: number,
+    screen: 'on' | 'off',
   ): Promise<void> {
     const { appLifecycle, clock, deviceInfo, usageSource } = this.services;
     const recorder = new EventRecorder(clock.getNowMs(), deviceInfo.applicationId);
@@ -79,16 +88,9 @@ export class PhoneSimulator extends Emitter {
 
     this.setBusy(true);
     appLifecycle.setForeground(false);
-    try {
-      for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
-        clock.advanceTo(clock.getNowMs() + MINUTE_MS);
-        await refreshUsage(this.services);
-      }
-    } finally {
-      clock.advanceTo(recorder.nowMs);
-      appLifecycle.setForeground(true);
-      this.setBusy(false);
-    }
+    await runScheduledTasks(this.services, recorder.nowMs, screen);
+    appLifecycle.setForeground(true);
+    this.setBusy(false);
   }
 
   private setBusy(isBusy: boolean): void {

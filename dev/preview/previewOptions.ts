@@ -3,8 +3,8 @@ import { LANGUAGES, THEME_PREFERENCES } from '../../src/domain/settings/settings
 import { SCENARIO_NAMES } from '../scenarios/scenarios';
 
 const previewOptionsSchema = z.object({
-  /** `app` shows the app alone, filling the window. */
-  view: z.enum(['panel', 'app']).default('panel'),
+  /** `app` fills the window with the app; `outputs` with the notifications and widgets. */
+  view: z.enum(['panel', 'app', 'outputs']).default('panel'),
   /** Replaces the saved phone. `time`, `theme` and `language` apply to the new one. */
   scenario: z.enum(SCENARIO_NAMES).optional(),
   /** A local date or date and time, such as `2026-03-19` or `2026-03-19T16:20`. */

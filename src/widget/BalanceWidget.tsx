@@ -20,7 +20,7 @@ const MIN_STACKED_HEIGHT = 56;
 const SMALL_RING_WIDTH_SHARE = 0.88;
 const MAX_HEADLINE_HEIGHT = 80;
 const HEADLINE_HEIGHT_SHARE = 0.34;
-const AXIS_HEIGHT = 16;
+const AXIS_HEIGHT = 20;
 
 interface LayoutProps {
   content: WidgetContent;

@@ -36,7 +36,9 @@ function WidgetSentence({
               key={segmentIndex}
               text={text}
               color={isEmphasized ? palette.primary : palette.onSurface}
-              fontFamily={TYPE_SCALES[language].headlineMedium.fontFamily}
+              fontFamily={
+                TYPE_SCALES[language][isEmphasized ? 'titleLarge' : 'headlineMedium'].fontFamily
+              }
               fontSize={fontSize}
               height={fontSize * LINE_HEIGHT_EM}
               isFlexible={!isEmphasized}

@@ -10,9 +10,9 @@ import type { WidgetContent } from './widgetContent';
 
 /** The ring is open at the bottom, so it is less tall than wide. */
 export const RING_HEIGHT_RATIO = 0.86;
-const FONT_SIZE_RATIO = 0.5;
+const FONT_SIZE_RATIO = 0.47;
 const TEXT_HEIGHT_RATIO = 0.6;
-const TEXT_TOP_RATIO = 0.21;
+const TEXT_TOP_RATIO = 0.2;
 
 // Shapes are in hundredths of the ring's width, around its centre.
 const RADIUS = 45;

@@ -1,0 +1,27 @@
+import {
+  buildWidgetTree,
+  type WidgetTree,
+} from 'react-native-android-widget/src/api/build-widget-tree';
+import type { TestPhone } from './createTestPhone';
+
+export const SMALL_WIDGET = { widgetId: 1, widthDp: 110, heightDp: 110 };
+export const MEDIUM_WIDGET = { widgetId: 1, widthDp: 350, heightDp: 112 };
+export const LARGE_WIDGET = { widgetId: 1, widthDp: 350, heightDp: 282 };
+
+function listProps({ props, children = [] }: WidgetTree): Record<string, unknown>[] {
+  return [props as Record<string, unknown>, ...children.flatMap(listProps)];
+}
+
+/** Returns what the library would send to Android for the widget's light or only drawing. */
+export function readWidget({ services }: Pick<TestPhone, 'services'>, widgetId = 1) {
+  const drawn = services.widgetHost.representations.get(widgetId)!;
+  const allProps = listProps(buildWidgetTree('light' in drawn ? drawn.light : drawn));
+  return {
+    rootProps: allProps[0]!,
+    text: allProps
+      .flatMap(({ text }) => text ?? [])
+      .join(' ')
+      .replace(/\s+/g, ' '),
+    svgs: allProps.flatMap(({ svgString }) => svgString ?? []) as string[],
+  };
+}
