@@ -80,10 +80,11 @@ export function createDatabase({ driver, keyStore, cryptography }: DatabaseDepen
       return result;
     },
 
-    async erase(historyStartMs) {
+    async erase(requestedStartMs) {
       await mutex.runExclusive(async () => {
-        // Saved first: a crash after the deletion must not let the history be imported again.
         const secret = await loadSecret(keyStore);
+        const historyStartMs = Math.max(requestedStartMs, secret?.historyStartMs ?? 0);
+        // Saved first: a crash after the deletion must not let the history be imported again.
         if (secret) await saveSecret(keyStore, { ...secret, historyStartMs });
         await closeConnection();
         await driver.deleteFiles();

@@ -8,6 +8,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppGradesScreen } from '../screens/appGrades/AppGradesScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BugReportScreen } from '../screens/bugReport/BugReportScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -73,6 +75,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="OnboardingGoals" component={GoalsSetupScreen} />
           </Stack.Group>
         )}
+        {phase !== 'ready' && <Stack.Screen name="Restore" component={RestoreScreen} />}
         {phase === 'ready' && (
           <Stack.Group>
             <Stack.Screen name="Home" component={HomeScreen} />
@@ -80,6 +83,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AppGrades" component={AppGradesScreen} />
             <Stack.Screen name="Streak" component={StreakScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="BugReport" component={BugReportScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
           </Stack.Group>

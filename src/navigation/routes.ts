@@ -18,7 +18,8 @@ export type RootStackParamList = {
   WeeklyReports: undefined;
   WeeklyReport: { weekStart: LocalDate };
   Settings: undefined;
-  Backup: { tab?: 'export' | 'import' } | undefined;
+  Backup: undefined;
+  Restore: undefined;
   BugReport: undefined;
   Licenses: undefined;
 };

@@ -1,6 +1,10 @@
+import { HOUR_MS } from '../domain/calendar/duration';
 import type { Services } from '../services/Services';
 import { processUsage, type ProcessingOptions } from './processUsage';
 import { publishStatus } from './publishStatus';
+
+/** Android gives no signal when the app that received a shared backup has finished reading it. */
+const SHARED_FILE_LIFETIME_MS = HOUR_MS;
 
 /**
  * The one path for data, whatever started the run. When processing fails, it publishes the stored
@@ -11,5 +15,6 @@ export async function refreshUsage(services: Services, options?: ProcessingOptio
     await processUsage(services, options);
   } finally {
     await publishStatus(services);
+    await services.documents.deleteCachedDocuments(SHARED_FILE_LIFETIME_MS).catch(console.warn);
   }
 }

@@ -32,7 +32,7 @@ export interface Database {
   write<Result>(operation: SqlOperation<Result>): Promise<Result>;
   /**
    * Deletes the files and replaces the key. The next database imports no usage from before
-   * `historyStartMs`; 0 imports all that Android holds.
+   * `historyStartMs`, or from before that of an earlier `erase`.
    */
   erase(historyStartMs: number): Promise<void>;
   /** Calls `listener` after each committed `write` and each `erase`. */

@@ -14,7 +14,7 @@ import { EXAMPLE_INDEX, SHORT_SCREEN_HEIGHT } from './illustrations';
 import { StepHeader } from './StepHeader';
 
 export function IntroScreen(): ReactElement {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'backup']);
   const navigation = useNavigation();
   const scale = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 0.55 : 0.85;
   const text = t('intro', { returnObjects: true });
@@ -24,6 +24,11 @@ export function IntroScreen(): ReactElement {
       footer={
         <>
           <Button label={text.start} onPress={() => navigation.navigate('OnboardingUsageAccess')} />
+          <Button
+            variant="text"
+            label={t('backup:restore.action')}
+            onPress={() => navigation.navigate('Restore')}
+          />
           <AppText variant="labelMedium" color="onSurfaceVariant" isCentered>
             {text.notMedical}
           </AppText>

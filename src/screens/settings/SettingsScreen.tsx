@@ -7,6 +7,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Tile } from '../../components/Tile';
 import { AboutFooter } from './AboutFooter';
 import { AppearanceTile } from './AppearanceTile';
+import { DeleteDataRow } from './DeleteDataRow';
 import { PermissionsTile } from './PermissionsTile';
 import { StatusBarRow } from './StatusBarRow';
 import { TrackingTile } from './TrackingTile';
@@ -65,6 +66,7 @@ export function SettingsScreen(): ReactElement {
           hasDivider
           onPress={() => navigate('Licenses')}
         />
+        <DeleteDataRow />
       </Tile>
 
       <AboutFooter />

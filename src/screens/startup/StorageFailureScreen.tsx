@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -6,6 +7,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { MessageState } from '../../components/MessageState';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
+import { RESTORABLE_FAILURES } from '../../store/backupImportStore';
 import type { Failure } from '../../store/statusStore';
 import { useStatusStore } from '../../store/useStatus';
 import { useStorageRecovery } from '../../store/useStorageRecovery';
@@ -25,7 +27,8 @@ const FAILURE_ICONS: Record<Failure, IconName> = {
 const PERMANENT_FAILURES: Failure[] = ['keyLost', 'corrupt'];
 
 export function StorageFailureScreen(): ReactElement {
-  const { t } = useTranslation(['startup', 'common']);
+  const { t } = useTranslation(['startup', 'common', 'backup']);
+  const navigation = useNavigation();
   const failure = useStatusStore((state) => state.storageFailure) ?? 'unknown';
   const { retry, eraseDatabase } = useStorageRecovery();
   const [isBusy, setIsBusy] = useState(false);
@@ -48,6 +51,14 @@ export function StorageFailureScreen(): ReactElement {
             isBusy={isBusy}
             onPress={() => void runRecovery(retry)}
           />
+          {RESTORABLE_FAILURES.includes(failure) && (
+            <Button
+              variant="tonal"
+              icon="backup-restore"
+              label={t('backup:restore.action')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          )}
           {PERMANENT_FAILURES.includes(failure) && (
             <Button
               variant="destructiveText"

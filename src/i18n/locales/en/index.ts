@@ -1,4 +1,5 @@
 export { default as appGrades } from './appGrades.json';
+export { default as backup } from './backup.json';
 export { default as bugReport } from './bugReport.json';
 export { default as common } from './common.json';
 export { default as formats } from './formats.json';

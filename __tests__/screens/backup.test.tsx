@@ -1,0 +1,252 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { MAX_FILE_BYTE_COUNT, sealPayload } from '../../src/backup/envelope';
+import { createDatabase } from '../../src/db/createDatabase';
+import { updateSettings } from '../../src/processing/userChanges';
+import {
+  createNewPhone,
+  createUsedPhone,
+  editFile,
+  exportBytes,
+  PASSWORD,
+  speedUpKeyDerivation,
+} from '../support/backups';
+import type { TestPhone } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/dumpDatabase';
+import { pressButton, renderApp } from '../support/renderApp';
+
+const SLOW = { timeout: 20_000 };
+
+let oldPhone: TestPhone;
+let backupBytes: Uint8Array;
+
+beforeAll(async () => {
+  oldPhone = await createUsedPhone();
+  speedUpKeyDerivation(oldPhone.services);
+  backupBytes = await exportBytes(oldPhone.services);
+});
+
+async function createPhone(bytes = backupBytes) {
+  const phone = await createNewPhone(oldPhone);
+  speedUpKeyDerivation(phone.services);
+  phone.services.documents.documentToPick = { fileName: 'renamed.jpg', bytes };
+  return phone;
+}
+
+async function openSettings(bytes?: Uint8Array) {
+  const phone = await createPhone(bytes);
+  await phone.onboard();
+  await renderApp(phone);
+  await pressButton('Settings');
+  return phone;
+}
+
+async function pickFile() {
+  await pressButton('Backup and restore');
+  fireEvent.press(screen.getByRole('radio', { name: 'Import' }));
+  await pressButton('Choose a backup file');
+}
+
+async function submitPassword() {
+  fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
+  await pressButton('Import backup');
+}
+
+async function openConfirmation() {
+  await submitPassword();
+  await screen.findByText('Replace all data?', {}, SLOW);
+}
+
+describe('export', () => {
+  async function submitPasswords(password: string, confirmation: string) {
+    const phone = await openSettings();
+    await pressButton('Backup and restore');
+    fireEvent.changeText(screen.getByLabelText('Password'), password);
+    fireEvent.changeText(screen.getByLabelText('Password again'), confirmation);
+    await pressButton('Export backup');
+    return phone.services.documents;
+  }
+
+  it.each([
+    ['test123', 'test123', 'Use at least 8 characters'],
+    ['test1234', 'test1235', 'The passwords don’t match'],
+  ])('refuses the passwords %s and %s', async (password, confirmation, expectedMessage) => {
+    await submitPasswords(password, confirmation);
+
+    expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+    expect(screen.queryByText('Where should it go?')).toBeNull();
+  });
+
+  it('reports success after a finished write', async () => {
+    const documents = await submitPasswords(PASSWORD, PASSWORD);
+    await pressButton('Save as a file');
+
+    expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+    expect(documents.savedDocuments).toMatchObject([{ fileName: 'dorong-2027-01-11.backup' }]);
+  });
+
+  it('reports no success after a cancelled save', async () => {
+    const documents = await submitPasswords(PASSWORD, PASSWORD);
+    documents.saveResult = 'cancelled';
+    await pressButton('Save as a file');
+
+    expect(screen.queryByText('Backup saved')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Save as a file' })).toBeEnabled();
+  });
+
+  it('reports a failed write', async () => {
+    const documents = await submitPasswords(PASSWORD, PASSWORD);
+    documents.saveResult = new Error('ENOSPC');
+    await pressButton('Save as a file');
+
+    expect(screen.getByRole('alert', { name: /wasn’t saved/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Backup saved')).toBeNull();
+  });
+
+  it('shares the file without claiming that it was saved', async () => {
+    const documents = await submitPasswords(PASSWORD, PASSWORD);
+    await pressButton('Share with an app');
+
+    expect(documents.sharedDocuments).toHaveLength(1);
+    expect(screen.queryByText('Backup saved')).toBeNull();
+  });
+});
+
+describe('import', () => {
+  const setHeaderField = (offset: number) =>
+    editFile(oldPhone.services, backupBytes, (view) => view.setUint32(offset, 2));
+
+  it.each<[RegExp, () => Uint8Array | Promise<Uint8Array>]>([
+    [/damaged or incomplete/, () => backupBytes.slice(0, -1)],
+    [/isn’t a Dorong backup/, () => new TextEncoder().encode('%PDF-1.7')],
+    [/newer version of Dorong/, () => setHeaderField(8)],
+    [/protection settings/, () => setHeaderField(12)],
+    [/over 64 MB/, () => new Uint8Array(MAX_FILE_BYTE_COUNT + 1)],
+  ])('says %s before it asks for the password', async (expectedMessage, createBytes) => {
+    await openSettings(await createBytes());
+    await pickFile();
+
+    expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Password')).toBeNull();
+  });
+
+  it('reports values out of range before the confirmation', async () => {
+    const payload = new TextEncoder().encode('{"createdAtMs":-1}');
+    await openSettings(await sealPayload(oldPhone.services.cryptography, PASSWORD, payload));
+    await pickFile();
+    await submitPassword();
+
+    expect(await screen.findByRole('alert', { name: /out of range/ })).toBeOnTheScreen();
+    expect(screen.getByText('Nothing on this phone was changed.')).toBeOnTheScreen();
+  });
+
+  it('shows the date and extent of the backup', async () => {
+    await openSettings();
+    await pickFile();
+    await openConfirmation();
+
+    expect(screen.getByText('Made 11 January 2027, 10:00')).toBeOnTheScreen();
+    expect(screen.getByText('3 days of history, from 9 January 2027')).toBeOnTheScreen();
+  });
+
+  it('changes nothing when the confirmation is cancelled', async () => {
+    const { services } = await openSettings();
+    const initialDump = await dumpDatabase(services);
+    await pickFile();
+    await openConfirmation();
+    await pressButton('Cancel');
+
+    expect(await dumpDatabase(services)).toEqual(initialDump);
+  });
+
+  it('returns to Home in the restored language and theme', async () => {
+    const koreanPhone = await createUsedPhone();
+    speedUpKeyDerivation(koreanPhone.services);
+    await updateSettings(koreanPhone.services, { language: 'ko' });
+    const { services } = await openSettings(await exportBytes(koreanPhone.services));
+    await pickFile();
+    await openConfirmation();
+    await pressButton('Replace all data');
+
+    expect(await screen.findByRole('button', { name: '설정' }, SLOW)).toBeOnTheScreen();
+    expect(services.flagCache.flags).toEqual({ theme: 'dark', language: 'ko', onboarded: true });
+  });
+
+  it('continues onboarding with the restored goals', async () => {
+    const phone = await createPhone();
+    await renderApp(phone);
+    await pressButton('Restore from a backup');
+    await pressButton('Choose a backup file');
+    await openConfirmation();
+    await pressButton('Replace all data');
+    await screen.findByRole('heading', { name: 'Allow usage access' }, SLOW);
+    for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await pressButton('Continue');
+    await pressButton('Start with these goals');
+
+    const { goals, settings } = await phone.loadState();
+    expect(goals).toMatchObject({ floor: 25, unlocks: 1 });
+    expect(settings).toEqual((await oldPhone.loadState()).settings);
+  });
+});
+
+describe('a restore over a database whose key is lost', () => {
+  async function openRestore() {
+    const phone = await createPhone();
+    await phone.onboard();
+    const { services } = phone;
+    services.keyStore.secret = null;
+    services.database = createDatabase(services);
+    const deleteFiles = jest.spyOn(services.driver, 'deleteFiles');
+    await renderApp(phone);
+    await pressButton('Restore from a backup');
+    await pressButton('Choose a backup file');
+    await openConfirmation();
+    return { services, deleteFiles };
+  }
+
+  it('erases nothing before the confirmation', async () => {
+    const { deleteFiles } = await openRestore();
+    await pressButton('Cancel');
+
+    expect(deleteFiles).not.toHaveBeenCalled();
+  });
+
+  it('replaces the database and continues with the permission steps', async () => {
+    const { services } = await openRestore();
+    await pressButton('Replace all data');
+
+    await screen.findByRole('heading', { name: 'Allow usage access' }, SLOW);
+    expect((await dumpDatabase(services)).sessions).toEqual(
+      (await dumpDatabase(oldPhone.services)).sessions,
+    );
+  });
+
+  it('explains a failure after the erasure, and leads back to onboarding', async () => {
+    const { services } = await openRestore();
+    jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
+    await pressButton('Replace all data');
+
+    expect(await screen.findByRole('alert', { name: /couldn’t be restored/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing on this phone was changed.')).toBeNull();
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  });
+});
+
+describe('Delete all data', () => {
+  it('keeps the data when it is cancelled', async () => {
+    const phone = await openSettings();
+    await pressButton('Delete all data');
+    await pressButton('Cancel');
+
+    expect((await phone.loadState()).settings.onboarded).toBe(true);
+  });
+
+  it('starts onboarding after the confirmation', async () => {
+    const { services } = await openSettings();
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+    expect(services.flagCache.flags).toBeNull();
+  });
+});

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { SPACING } from '../../theme/layout';
+
+const BYTES_PER_KB = 1024;
+const BYTES_PER_MB = 1024 * BYTES_PER_KB;
+
+interface FileRowProps {
+  fileName: string;
+  byteCount: number;
+  trailing?: ReactNode;
+}
+
+export function FileRow({ fileName, byteCount, trailing }: FileRowProps): ReactElement {
+  const { t } = useTranslation('backup');
+  return (
+    <View style={styles.row}>
+      <Icon name="file-lock-outline" />
+      <View accessible style={styles.texts}>
+        <AppText variant="bodyLarge" numberOfLines={3}>
+          {fileName}
+        </AppText>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {byteCount < BYTES_PER_MB
+            ? t('size.kilobytes', { size: Math.ceil(byteCount / BYTES_PER_KB) })
+            : t('size.megabytes', { size: (byteCount / BYTES_PER_MB).toFixed(1) })}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

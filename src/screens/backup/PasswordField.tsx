@@ -1,0 +1,24 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/TextField';
+
+export function PasswordField(fieldProps: ComponentProps<typeof TextField>): ReactElement {
+  const { t } = useTranslation('backup');
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <TextField
+      {...fieldProps}
+      secureTextEntry={!isRevealed}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isRevealed ? 'password.hide' : 'password.show')}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { SPACING } from '../../theme/layout';
+
+export function PasswordRule({ rule, isMet }: { rule: string; isMet: boolean }): ReactElement {
+  const { t } = useTranslation('backup');
+  return (
+    <View
+      accessible
+      aria-label={t(isMet ? 'rules.met' : 'rules.unmet', { rule })}
+      style={styles.rule}
+    >
+      <Icon
+        name={isMet ? 'check' : 'circle-outline'}
+        size={16}
+        color={isMet ? 'primary' : 'outline'}
+      />
+      <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.text}>
+        {rule}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+});
