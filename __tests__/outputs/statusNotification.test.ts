@@ -55,6 +55,16 @@ it('is posted again after Android removed it', async () => {
   expect(phone.services.statusService.notification).not.toBeNull();
 });
 
+it('is not posted at every run while Android hides it for lack of permission', async () => {
+  const phone = await createOutputPhone();
+  const { permissions, statusService } = phone.services;
+  permissions.setGranted('notifications', false);
+  await phone.runTask();
+  statusService.notification = null;
+  await phone.runTask();
+  expect(statusService.notification).toBeNull();
+});
+
 it('retries a start of the service that Android refused', async () => {
   const phone = await createOutputPhone();
   phone.services.statusService.isRunning = false;

@@ -32,13 +32,13 @@ function SmallLayout({ content, size, palette }: LayoutProps): ReactElement {
   const ringWidth = Math.floor(
     Math.min(
       size.widthDp * SMALL_RING_WIDTH_SHARE,
-      (size.heightDp - TITLE_HEIGHT - 2) / RING_HEIGHT_RATIO,
+      (size.heightDp - TITLE_HEIGHT - SPACING.xs) / RING_HEIGHT_RATIO,
     ),
   );
   return (
     <FlexWidget style={{ alignItems: 'center' }}>
       <WidgetRing value={content.ringValue} width={ringWidth} palette={palette} />
-      <FlexWidget style={{ height: 2 }} />
+      <FlexWidget style={{ height: SPACING.xs }} />
       <WidgetTitle content={content} fontSize={13} palette={palette} />
     </FlexWidget>
   );

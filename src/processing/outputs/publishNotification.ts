@@ -24,7 +24,7 @@ export async function publishNotification(
   services: Services,
   snapshot: OutputSnapshot,
 ): Promise<void> {
-  const { statusService } = services;
+  const { permissions, statusService } = services;
   const { isRunning, isPosted } = await statusService.getState();
   // An unreadable database hides the settings, so it neither starts nor stops the service.
   if (!snapshot.status && !isRunning && !isPosted) return;
@@ -34,7 +34,9 @@ export async function publishNotification(
 
   const cache = getOutputCache(services);
   const key = JSON.stringify(notification);
-  if (isRunning && isPosted && key === cache.notificationKey) return;
+  // Without the permission, Android never lists the notification as posted.
+  const isRemoved = !isPosted && (await permissions.isGranted('notifications'));
+  if (isRunning && !isRemoved && key === cache.notificationKey) return;
   await statusService.show(notification);
   cache.notificationKey = key;
 }
