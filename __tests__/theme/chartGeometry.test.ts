@@ -3,6 +3,7 @@ import {
   createIndexScale,
   createLinearScale,
   describeBar,
+  describeHatch,
   describeIndexArea,
   describeIndexLine,
   listAxisTicks,
@@ -65,5 +66,11 @@ describe('describeBar', () => {
     expect(describeBar({ x: 0, width: 10, topY: 18, bottomY: 20 }, 6)).toBe(
       'M0 20L0 20A2 2 0 0 1 2 18L8 18A2 2 0 0 1 10 20L10 20Z',
     );
+  });
+});
+
+describe('describeHatch', () => {
+  it('cuts each line at the edges of the box', () => {
+    expect(describeHatch({ x: 0, width: 4, topY: 0, bottomY: 10 }, 6)).toBe('M0 6L4 2M2 10L4 8');
   });
 });

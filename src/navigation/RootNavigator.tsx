@@ -8,11 +8,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppGradesScreen } from '../screens/appGrades/AppGradesScreen';
+import { AppTrendScreen } from '../screens/appTrend/AppTrendScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BugReportScreen } from '../screens/bugReport/BugReportScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { IndexDetailScreen } from '../screens/indexDetail/IndexDetailScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { GoalsSetupScreen } from '../screens/onboarding/GoalsSetupScreen';
 import { IntroScreen } from '../screens/onboarding/IntroScreen';
@@ -24,7 +26,10 @@ import {
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { LoadingScreen } from '../screens/startup/LoadingScreen';
 import { StorageFailureScreen } from '../screens/startup/StorageFailureScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { StreakScreen } from '../screens/streak/StreakScreen';
+import { WeeklyReportScreen } from '../screens/weeklyReport/WeeklyReportScreen';
+import { WeeklyReportsScreen } from '../screens/weeklyReports/WeeklyReportsScreen';
 import type { StatusState } from '../store/statusStore';
 import { useStatusStore } from '../store/useStatus';
 import { useAppTheme } from '../theme/appTheme';
@@ -82,6 +87,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Goals" component={GoalsScreen} />
             <Stack.Screen name="AppGrades" component={AppGradesScreen} />
             <Stack.Screen name="Streak" component={StreakScreen} />
+            <Stack.Screen name="IndexDetail" component={IndexDetailScreen} />
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
+            <Stack.Screen name="AppTrend" component={AppTrendScreen} />
+            <Stack.Screen name="WeeklyReports" component={WeeklyReportsScreen} />
+            <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="BugReport" component={BugReportScreen} />

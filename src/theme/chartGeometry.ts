@@ -6,6 +6,13 @@ export type Scale = (value: number) => number;
 type Interval = readonly [start: number, end: number];
 type LineSample = Pick<IndexSample, 'minuteMs' | 'value'>;
 
+export interface Box {
+  x: number;
+  width: number;
+  topY: number;
+  bottomY: number;
+}
+
 const MAX_TICK_INTERVALS = 4;
 const COUNT_STEPS = [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000];
 const MINUTE_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 180, 240, 360, 720];
@@ -82,10 +89,7 @@ export function describeIndexArea(
 }
 
 /** Returns the SVG path of a bar that stands on `bottomY` and has a rounded top. */
-export function describeBar(
-  bar: { x: number; width: number; topY: number; bottomY: number },
-  maxRadius: number,
-): string {
+export function describeBar(bar: Box, maxRadius: number): string {
   const { x, width, topY, bottomY } = bar;
   const radius = Math.min(maxRadius, width / 2, bottomY - topY);
   const arc = `A${formatPoint(radius, radius)} 0 0 1 `;
@@ -94,4 +98,18 @@ export function describeBar(
     `${arc}${formatPoint(x + radius, topY)}L${formatPoint(x + width - radius, topY)}` +
     `${arc}${formatPoint(x + width, topY + radius)}L${formatPoint(x + width, bottomY)}Z`
   );
+}
+
+/** Returns the SVG path of 45° lines that fill `box`. Boxes at one height share their lines. */
+export function describeHatch(box: Box, spacing: number): string {
+  const { x, width, topY, bottomY } = box;
+  const lines: string[] = [];
+  // Each line holds the points whose coordinates add up to `sum`.
+  const firstSum = (Math.floor((x + topY) / spacing) + 1) * spacing;
+  for (let sum = firstSum; sum < x + width + bottomY; sum += spacing) {
+    const startX = Math.max(x, sum - bottomY);
+    const endX = Math.min(x + width, sum - topY);
+    lines.push(`M${formatPoint(startX, sum - startX)}L${formatPoint(endX, sum - endX)}`);
+  }
+  return lines.join('');
 }

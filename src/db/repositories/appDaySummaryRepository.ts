@@ -2,6 +2,8 @@ import type { AppDaySummary } from '../../domain/calendar/daySummary';
 import type { TimeRange } from '../../domain/calendar/duration';
 import type { LocalDate } from '../../domain/calendar/localDate';
 import type { SqlConnection } from '../../services/Database';
+import { selectEntities } from '../table';
+import { TABLES } from '../tables';
 import { buildSessionOverlap, buildSessionOverlapMs } from './sessionOverlap';
 
 export type AppTotal = Omit<AppDaySummary, 'date'>;
@@ -31,5 +33,20 @@ export function listAppTotals(
     `SELECT packageId, sum(durationMs) AS durationMs FROM app_day_summaries
      WHERE date BETWEEN ? AND ? GROUP BY packageId ORDER BY 2 DESC, packageId`,
     [firstDate, lastDate],
+  );
+}
+
+/** Returns the rows of `packageIds` from `firstDate` through `lastDate`. */
+export function listAppDaySummaries(
+  sql: SqlConnection,
+  packageIds: readonly string[],
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): Promise<AppDaySummary[]> {
+  return selectEntities(
+    sql,
+    TABLES.appDaySummaries,
+    'WHERE date BETWEEN ? AND ? AND packageId IN (SELECT value FROM json_each(?))',
+    [firstDate, lastDate, JSON.stringify(packageIds)],
   );
 }

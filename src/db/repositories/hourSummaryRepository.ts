@@ -2,6 +2,7 @@ import type { HourRange } from '../../domain/calendar/dayRanges';
 import type { HourSummary } from '../../domain/calendar/daySummary';
 import { floorToMinute, MINUTE_MS } from '../../domain/calendar/duration';
 import type { LocalDate } from '../../domain/calendar/localDate';
+import type { HourTotals } from '../../domain/statistics/metrics';
 import type { OpenDay } from '../../domain/usage/tracking';
 import type { SqlConnection } from '../../services/Database';
 import { buildSessionOverlap, buildSessionOverlapMs } from './sessionOverlap';
@@ -57,4 +58,19 @@ export async function sumHourSummaries(
     [day.date, floorToMinute(day.startMs) - MINUTE_MS],
   );
   return totals ?? null;
+}
+
+/** Returns one row for each local hour that is stored from `firstDate` through `lastDate`. */
+export function listHourTotals(
+  sql: SqlConnection,
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): Promise<HourTotals[]> {
+  return sql.selectRows<HourTotals>(
+    `SELECT hour, count(DISTINCT CASE WHEN sampleCount > 0 THEN date END) AS dayCount,
+       sum(sampleCount) AS sampleCount, sum(indexSum) AS indexSum, sum(screenMs) AS screenMs,
+       sum(managedMs) AS managedMs, sum(unlocks) AS unlocks
+     FROM hour_summaries WHERE date BETWEEN ? AND ? GROUP BY hour`,
+    [firstDate, lastDate],
+  );
 }

@@ -1,13 +1,12 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
+import { AppSearchField } from '../../components/AppSearchField';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/FilterChips';
 import { GradePicker } from '../../components/GradePicker';
-import { IconButton } from '../../components/IconButton';
 import { MessageState } from '../../components/MessageState';
 import { SectionHeading } from '../../components/SectionHeading';
-import { TextField } from '../../components/TextField';
 import { GRADES, type Grade } from '../../domain/apps/appGrade';
 import { searchApps } from '../../domain/apps/appSearch';
 import { useLanguage } from '../../store/useSettings';
@@ -45,22 +44,7 @@ export function AppBrowser({ apps }: { apps: GradedApp[] }): ReactElement {
 
   return (
     <>
-      <TextField
-        label={t('search')}
-        isLabelHidden
-        placeholder={t('search')}
-        icon="magnify"
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          query !== '' && (
-            <IconButton icon="close" label={t('clearSearch')} onPress={() => setQuery('')} />
-          )
-        }
-      />
+      <AppSearchField query={query} onChange={setQuery} />
       <FilterChips<GradeFilter>
         label={t('filter')}
         options={[

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DayMark } from '../../components/DayMark';
 import { IconButton } from '../../components/IconButton';
 import { Tile } from '../../components/Tile';
 import type { LocalDate } from '../../domain/calendar/localDate';
@@ -10,7 +11,6 @@ import { formatDate } from '../../i18n/formatters';
 import { useLanguage } from '../../store/useSettings';
 import type { StreakMonth } from '../../store/streakMonth';
 import { SPACING, TILE_PADDING } from '../../theme/layout';
-import { DayMark } from './DayMark';
 import { DaySheet } from './DaySheet';
 import { MonthGrid } from './MonthGrid';
 

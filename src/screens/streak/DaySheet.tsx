@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
+import { DayMark } from '../../components/DayMark';
 import type { DaySummary } from '../../domain/calendar/daySummary';
 import type { LocalDate } from '../../domain/calendar/localDate';
 import { getUnratedCause } from '../../domain/streak/rateDay';
@@ -10,7 +11,6 @@ import type { DayMarkKind } from '../../domain/streak/streakCalendar';
 import { formatDate } from '../../i18n/formatters';
 import { useLanguage } from '../../store/useSettings';
 import { SPACING } from '../../theme/layout';
-import { DayMark } from './DayMark';
 import { DayResults } from './DayResults';
 
 interface DaySheetProps {

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DayMark } from '../../components/DayMark';
 import { Touchable } from '../../components/Touchable';
 import type { LocalDate } from '../../domain/calendar/localDate';
 import { DAYS_PER_WEEK, type CalendarDay } from '../../domain/streak/streakCalendar';
 import { formatDate, formatWeekday } from '../../i18n/formatters';
 import { useLanguage } from '../../store/useSettings';
 import { MIN_HEIGHTS, RADII, SPACING } from '../../theme/layout';
-import { DayMark } from './DayMark';
 
 const MARK_SIZE = 38;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import type { LocalDate } from '../../domain/calendar/localDate';
-import type { DayMarkKind } from '../../domain/streak/streakCalendar';
-import { useAppTheme } from '../../theme/appTheme';
-import type { ColorToken, Palette } from '../../theme/colors';
+import { AppText } from './AppText';
+import type { LocalDate } from '../domain/calendar/localDate';
+import type { DayMarkKind } from '../domain/streak/streakCalendar';
+import { useAppTheme } from '../theme/appTheme';
+import type { ColorToken, Palette } from '../theme/colors';
 
 const VIEW_BOX = '-19 -19 38 38';
 const SHIELD_PATH = 'M0 -19L16 -12V-1.5C16 8 9.5 16.5 0 19C-9.5 16.5 -16 8 -16 -1.5V-12Z';

@@ -1,0 +1,27 @@
+import type { AppDriver } from '../support/AppDriver';
+import { defineScreenshots } from '../support/defineScreenshots';
+
+const openPicker = (app: AppDriver) => app.tapKeys('home:statistics', 'statistics:apps.findApp');
+
+async function searchApps(app: AppDriver, searchText: string) {
+  await openPicker(app);
+  await app.page.getByRole('textbox').fill(searchText);
+}
+
+const openApp = (label: RegExp) => async (app: AppDriver) => {
+  await openPicker(app);
+  await app.tap(label);
+};
+
+defineScreenshots('appTrend', {
+  default: { isFullHeight: true, arrange: openApp(/^YouTube, .*30/) },
+  picker: { arrange: openPicker },
+  'no-match': { arrange: (app) => searchApps(app, 'zzz') },
+  'first-day': { scenario: 'first-day', arrange: openApp(/^YouTube, .*30/) },
+  unused: { scenario: 'first-day', arrange: openApp(/, (0 min in 30|30일 동안 0분)/) },
+  'extreme-values': {
+    scenario: 'extreme-values',
+    isFullHeight: true,
+    arrange: openApp(/^(Wonderful|환상의).*30/),
+  },
+});

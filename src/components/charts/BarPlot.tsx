@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+import { useAppTheme } from '../../theme/appTheme';
+import { createLinearScale, describeBar } from '../../theme/chartGeometry';
+import { isMissingBar, type BarChartModel } from './barChartModel';
+import { Hatch, PlotText, ReferenceLine, ValueAxis } from './ChartAxes';
+import { LABEL_ROW_HEIGHT, VALUE_AXIS_WIDTH } from './plotLayout';
+
+const TOP_Y = 24;
+export const BAR_BASELINE_Y = 172;
+export const BAR_PLOT_HEIGHT = BAR_BASELINE_Y + LABEL_ROW_HEIGHT;
+
+const BAR_WIDTH_SHARE = 0.66;
+const MAX_BAR_RADIUS = 6;
+/** Keeps a small value visible. */
+const MIN_BAR_HEIGHT = 2;
+/** A label over a narrower column would overflow the plot at either end. */
+const MIN_CENTERED_COLUMN_WIDTH = 24;
+const VALUE_LABEL_OFFSET = 9;
+
+interface BarPlotProps {
+  model: BarChartModel;
+  plotWidth: number;
+}
+
+/** The part of a bar chart that does not depend on the selection. */
+export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { bars, ticks, referenceValue, hasValueLabels } = model;
+  const scaleY = createLinearScale([0, ticks.at(-1) ?? 1], [BAR_BASELINE_Y, TOP_Y]);
+  const columnWidth = plotWidth / bars.length;
+  const barWidth = columnWidth * BAR_WIDTH_SHARE;
+
+  const getLabelPosition = (
+    barIndex: number,
+  ): { x: number; anchor: 'start' | 'middle' | 'end' } => {
+    if (columnWidth < MIN_CENTERED_COLUMN_WIDTH) {
+      if (barIndex === 0) return { x: 0, anchor: 'start' };
+      if (barIndex === bars.length - 1) return { x: plotWidth, anchor: 'end' };
+    }
+    return { x: (barIndex + 0.5) * columnWidth, anchor: 'middle' };
+  };
+  const missingBoxes = bars.flatMap((bar, barIndex) =>
+    isMissingBar(bar)
+      ? { x: barIndex * columnWidth, width: columnWidth, topY: TOP_Y, bottomY: BAR_BASELINE_Y }
+      : [],
+  );
+
+  return (
+    <Svg width={plotWidth + VALUE_AXIS_WIDTH} height={BAR_PLOT_HEIGHT}>
+      <ValueAxis ticks={ticks} scaleY={scaleY} plotWidth={plotWidth} />
+      <Hatch boxes={missingBoxes} />
+      {bars.map(({ value, average, color, axisLabel }, barIndex) => {
+        const centerX = (barIndex + 0.5) * columnWidth;
+        const x = centerX - barWidth / 2;
+        const topY = Math.min(scaleY(value ?? 0), BAR_BASELINE_Y - MIN_BAR_HEIGHT);
+        const box = { x, width: barWidth, topY, bottomY: BAR_BASELINE_Y };
+        return (
+          <G key={barIndex}>
+            {value ? <Path d={describeBar(box, MAX_BAR_RADIUS)} fill={colors[color]} /> : null}
+            {average ? (
+              <Rect
+                x={x - 1}
+                y={scaleY(average) - 1.5}
+                width={barWidth + 2}
+                height={3}
+                rx={1.5}
+                fill={colors.onSurface}
+                stroke={colors.surface}
+              />
+            ) : null}
+            {hasValueLabels && value !== null && (
+              <PlotText x={centerX} centerY={topY - VALUE_LABEL_OFFSET} anchor="middle" isStrong>
+                {String(value)}
+              </PlotText>
+            )}
+            {axisLabel !== undefined && (
+              <PlotText {...getLabelPosition(barIndex)} centerY={BAR_PLOT_HEIGHT - 8}>
+                {axisLabel}
+              </PlotText>
+            )}
+          </G>
+        );
+      })}
+      {typeof referenceValue === 'number' && (
+        <ReferenceLine y={scaleY(referenceValue)} width={plotWidth} />
+      )}
+    </Svg>
+  );
+});

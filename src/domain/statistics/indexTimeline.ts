@@ -1,0 +1,135 @@
+import { GRADES } from '../apps/appGrade';
+import { measureAppliedChanges, roundChange, type AppliedChange } from '../balance/appliedChanges';
+import type { IndexSample } from '../balance/indexSample';
+import type { ActivitySpan } from '../balance/rates';
+import { listHourRanges } from '../calendar/dayRanges';
+import { measureOverlapMs, MINUTE_MS, type TimeRange } from '../calendar/duration';
+import { toLocalMoment, type TimeZone } from '../calendar/localDate';
+import type { Gap, GapCause } from '../usage/usageRecords';
+
+/** About 2 dp of a 24-hour axis on a phone: the thinnest span that can be seen. */
+const BUCKET_MS = 10 * MINUTE_MS;
+/** Under a half, because a run of short sessions would otherwise be shaded as rest. */
+const MIN_USE_SHARE = 0.3;
+const LARGEST_CHANGE_COUNT = 5;
+const TIME_TICK_HOURS = 6;
+
+export type Activity = ActivitySpan['activity'];
+type Durations = Record<Activity, number>;
+
+const NO_DURATIONS: Durations = { essential: 0, neutral: 0, managed: 0, rest: 0 };
+
+/** The records of `range`, which holds whole minutes. Each list is in time order. */
+export interface IndexTimeline {
+  range: TimeRange;
+  samples: IndexSample[];
+  /** Uncut, so the first can start before `range`. */
+  spans: ActivitySpan[];
+  gaps: Gap[];
+}
+
+export interface ShadedSpan extends TimeRange {
+  activity: Activity;
+  samples: IndexSample[];
+}
+
+export type MinuteDetail =
+  /** `span` fills most of the minute; null when the screen was on with no session. */
+  | { kind: 'sample'; value: number; span: ActivitySpan | null }
+  /** `cause` is null before the first record. */
+  | { kind: 'gap'; cause: GapCause | null };
+
+function getBucketStartMs(instantMs: number): number {
+  return Math.floor(instantMs / BUCKET_MS) * BUCKET_MS;
+}
+
+/** Returns the milliseconds of each activity in each bucket, by the bucket's start. */
+function measureBuckets({ range, spans }: IndexTimeline): Map<number, Durations> {
+  const durationsByBucket = new Map<number, Durations>();
+  for (const span of spans) {
+    const firstBucketMs = getBucketStartMs(Math.max(span.startMs, range.startMs));
+    for (let bucketMs = firstBucketMs; bucketMs < span.endMs; bucketMs += BUCKET_MS) {
+      const durations = durationsByBucket.get(bucketMs) ?? { ...NO_DURATIONS };
+      durations[span.activity] += measureOverlapMs(span, bucketMs, bucketMs + BUCKET_MS);
+      durationsByBucket.set(bucketMs, durations);
+    }
+  }
+  return durationsByBucket;
+}
+
+/** Returns the most used grade, or rest when use has less than `MIN_USE_SHARE` of the time. */
+function getShownActivity(durations: Durations): Activity {
+  const useMs = GRADES.reduce((sum, grade) => sum + durations[grade], 0);
+  if (useMs < MIN_USE_SHARE * (useMs + durations.rest)) return 'rest';
+  return GRADES.reduce((top, grade) => (durations[grade] >= durations[top] ? grade : top));
+}
+
+/** Merges the spans that are too thin to see into their surroundings. No result crosses a gap. */
+export function listShadedSpans(timeline: IndexTimeline): ShadedSpan[] {
+  const durationsByBucket = measureBuckets(timeline);
+  const shadedSpans: ShadedSpan[] = [];
+  for (const sample of timeline.samples) {
+    const durations = durationsByBucket.get(getBucketStartMs(sample.minuteMs));
+    if (!durations) continue;
+    const activity = getShownActivity(durations);
+    const endMs = sample.minuteMs + MINUTE_MS;
+    const previous = shadedSpans.at(-1);
+    if (previous?.activity === activity && previous.endMs === sample.minuteMs) {
+      previous.endMs = endMs;
+      previous.samples.push(sample);
+    } else {
+      shadedSpans.push({ activity, startMs: sample.minuteMs, endMs, samples: [sample] });
+    }
+  }
+  return shadedSpans;
+}
+
+/** Returns the runs of minutes that have no sample. */
+export function listMissingRanges({ range, samples }: IndexTimeline): TimeRange[] {
+  const missingRanges: TimeRange[] = [];
+  let startMs = range.startMs;
+  for (const endMs of [...samples.map((sample) => sample.minuteMs), range.endMs]) {
+    if (endMs > startMs) missingRanges.push({ startMs, endMs });
+    startMs = endMs + MINUTE_MS;
+  }
+  return missingRanges;
+}
+
+function findLargestOverlap<Range extends TimeRange>(
+  ranges: readonly Range[],
+  minuteMs: number,
+): Range | null {
+  const measureMs = (range: Range): number =>
+    measureOverlapMs(range, minuteMs, minuteMs + MINUTE_MS);
+  const overlapping = ranges.filter((range) => measureMs(range) > 0);
+  return overlapping.sort((first, second) => measureMs(second) - measureMs(first))[0] ?? null;
+}
+
+export function getMinuteDetail(timeline: IndexTimeline, minuteMs: number): MinuteDetail {
+  const sample = timeline.samples.find((candidate) => candidate.minuteMs === minuteMs);
+  return sample
+    ? { kind: 'sample', value: sample.value, span: findLargestOverlap(timeline.spans, minuteMs) }
+    : { kind: 'gap', cause: findLargestOverlap(timeline.gaps, minuteMs)?.cause ?? null };
+}
+
+/** Ranks the spans by exact applied change. Each `change` is then rounded, and none is 0. */
+export function listLargestChanges({ spans, samples }: IndexTimeline): {
+  drops: AppliedChange[];
+  rises: AppliedChange[];
+} {
+  const ranked = measureAppliedChanges(spans, samples)
+    .sort((first, second) => Math.abs(second.change) - Math.abs(first.change))
+    .map((span) => ({ ...span, change: roundChange(span.change) }));
+  return {
+    drops: ranked.filter(({ change }) => change < 0).slice(0, LARGEST_CHANGE_COUNT),
+    rises: ranked.filter(({ change }) => change > 0).slice(0, LARGEST_CHANGE_COUNT),
+  };
+}
+
+/** Returns the instants in `range` at which the local time is 00:00, 06:00, 12:00 or 18:00. */
+export function listTimeTicks(range: TimeRange, timeZone: TimeZone): number[] {
+  const firstHourMs = range.startMs - toLocalMoment(range.startMs, timeZone).minute() * MINUTE_MS;
+  return listHourRanges({ startMs: firstHourMs, endMs: range.endMs }, timeZone)
+    .filter(({ startMs, hour }) => startMs >= range.startMs && hour % TIME_TICK_HOURS === 0)
+    .map(({ startMs }) => startMs);
+}

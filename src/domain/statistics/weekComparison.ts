@@ -1,0 +1,33 @@
+import type { WeeklyReport, WeekTotals } from '../reports/weeklyReport';
+import type { Metric } from './metrics';
+
+export type UsageMetric = Exclude<Metric, 'avgIndex'>;
+
+export function getDirection(change: number): 'up' | 'down' | 'same' {
+  if (change === 0) return 'same';
+  return change > 0 ? 'up' : 'down';
+}
+
+/** Subtracts the rounded averages that the user sees. Null when the week before has no data. */
+export function getIndexChange({ avgIndex, prevAvgIndex }: WeeklyReport): number | null {
+  return prevAvgIndex === null ? null : Math.round(avgIndex) - Math.round(prevAvgIndex);
+}
+
+export function getDailyAverage(week: WeekTotals, metric: UsageMetric): number {
+  return Math.round(week[metric] / week.dayCount);
+}
+
+/** Compares daily averages, so that a partial week does not look lighter than a full one. */
+export function getDailyChange(
+  week: WeekTotals,
+  previousWeek: WeekTotals,
+  metric: UsageMetric,
+): number {
+  return getDailyAverage(week, metric) - getDailyAverage(previousWeek, metric);
+}
+
+/** True when the first of `reports` has a higher rounded average than each of the others. */
+export function isFirstMostBalanced(reports: readonly WeeklyReport[]): boolean {
+  const [first = 0, ...others] = reports.map((report) => Math.round(report.avgIndex));
+  return others.length > 0 && others.every((avgIndex) => avgIndex < first);
+}

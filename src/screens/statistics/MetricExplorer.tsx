@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BarChart } from '../../components/charts/BarChart';
+import { FilterChips } from '../../components/FilterChips';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sentence } from '../../components/Sentence';
+import { toLocalMoment } from '../../domain/calendar/localDate';
+import { METRICS, type Metric } from '../../domain/statistics/metrics';
+import { useServices } from '../../store/ServicesContext';
+import type { Statistics } from '../../store/statistics';
+import { useLanguage } from '../../store/useSettings';
+import { SPACING } from '../../theme/layout';
+import { buildStatisticsView, VIEW_NAMES, type ViewName } from './statisticsViews';
+
+/** The two selectors, and the sentence and chart that they select. */
+export function MetricExplorer({ statistics }: { statistics: Statistics }): ReactElement {
+  const { t } = useTranslation('statistics');
+  const { clock } = useServices();
+  const language = useLanguage();
+  const [viewName, setViewName] = useState<ViewName>('hourly');
+  const [metric, setMetric] = useState<Metric>('avgIndex');
+  const currentHour = toLocalMoment(statistics.lastProcessedAtMs, clock).hour();
+  const view = buildStatisticsView(viewName, { statistics, metric, currentHour, language });
+  return (
+    <>
+      <SegmentedControl
+        label={t('viewLabel')}
+        options={VIEW_NAMES.map((value) => ({ value, label: t(`view.${value}`) }))}
+        value={viewName}
+        onChange={setViewName}
+      />
+      <FilterChips
+        label={t('metricLabel')}
+        options={METRICS.map((value) => ({ value, label: t(`metric.${value}`) }))}
+        value={metric}
+        onChange={setMetric}
+      />
+      <Sentence style={styles.sentence}>{view.sentence}</Sentence>
+      <BarChart key={viewName} model={view.chart} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sentence: { marginVertical: SPACING.xs } });

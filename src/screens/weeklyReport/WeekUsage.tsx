@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Tile } from '../../components/Tile';
+import { useLanguage } from '../../store/useSettings';
+import type { ReportDetail } from '../../store/weeklyReports';
+import { Quantity } from './Quantity';
+import { formatDailyComparison, formatUsage } from './reportText';
+
+const USAGE_METRICS = ['screenMin', 'managedMin', 'unlocks'] as const;
+
+export function WeekUsage({
+  report,
+  previousWeek,
+}: Pick<ReportDetail, 'report' | 'previousWeek'>): ReactElement {
+  const { t } = useTranslation('reports');
+  const language = useLanguage();
+  return (
+    <>
+      <SectionHeading>{t(previousWeek ? 'againstPrevious' : 'totals')}</SectionHeading>
+      <Tile isPadded={false}>
+        {USAGE_METRICS.map((metric) => {
+          const title = t(`metric.${metric}`);
+          const total = formatUsage(report[metric], metric, language);
+          const comparison = formatDailyComparison(report, previousWeek, metric, language);
+          return (
+            <ListRow
+              key={metric}
+              title={title}
+              subtitle={comparison}
+              aria-label={[title, total, comparison].join(', ')}
+              trailing={<Quantity>{total}</Quantity>}
+            />
+          );
+        })}
+      </Tile>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FigureTiles } from '../../components/FigureTiles';
+import { IconBadge } from '../../components/IconBadge';
+import { Mascot } from '../../components/mascot/Mascot';
+import { MessageState } from '../../components/MessageState';
+import { NoteLine } from '../../components/NoteLine';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { Sentence } from '../../components/Sentence';
+import { getBand } from '../../domain/balance/balanceIndex';
+import type { LocalDate } from '../../domain/calendar/localDate';
+import { DAYS_PER_WEEK } from '../../domain/reports/weeklyReport';
+import { formatWeekday } from '../../i18n/formatters';
+import { formatWeek } from '../../i18n/weekText';
+import type { SqlConnection } from '../../services/Database';
+import { useDatabaseQuery } from '../../store/useDatabaseQuery';
+import { useLanguage } from '../../store/useSettings';
+import { loadReportDetail, type ReportDetail } from '../../store/weeklyReports';
+import { SPACING } from '../../theme/layout';
+import { formatReportSentence } from './reportText';
+import { WeekChart } from './WeekChart';
+import { WeekTopApps } from './WeekTopApps';
+import { WeekUsage } from './WeekUsage';
+
+const MASCOT_SIZE = 116;
+
+function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): ReactElement {
+  const { t } = useTranslation('reports');
+  const language = useLanguage();
+  const { minIndex, daysMet, dayCount } = report;
+  const average = Math.round(report.avgIndex);
+  const lowestDayIndex = days.findIndex(({ summary }) => summary?.minIndex === minIndex);
+  const lowestWeekday = formatWeekday(lowestDayIndex, 'short', language);
+  return (
+    <>
+      <View style={styles.opening}>
+        <Sentence style={styles.sentence}>{formatReportSentence(report, language)}</Sentence>
+        <Mascot stage={stage} band={getBand(average)} size={MASCOT_SIZE} isAnimated />
+      </View>
+      {dayCount < DAYS_PER_WEEK && (
+        <NoteLine icon="calendar-blank-outline">{t('partialNote', { count: dayCount })}</NoteLine>
+      )}
+      <FigureTiles
+        figures={[
+          { value: average, label: t('figures.average') },
+          { value: minIndex, label: t('figures.lowest', { weekday: lowestWeekday }) },
+          { value: `${daysMet}/${dayCount}`, label: t('figures.goalDays') },
+        ]}
+      />
+      <WeekChart days={days} defaultIndex={lowestDayIndex} />
+      <WeekUsage report={report} previousWeek={previousWeek} />
+      <WeekTopApps topApps={topApps} />
+    </>
+  );
+}
+
+export function WeeklyReportScreen({
+  route,
+}: StaticScreenProps<{ weekStart: LocalDate }>): ReactElement {
+  const { t } = useTranslation('reports');
+  const language = useLanguage();
+  const { weekStart } = route.params;
+  const query = useDatabaseQuery(
+    useCallback((sql: SqlConnection) => loadReportDetail(sql, weekStart), [weekStart]),
+  );
+  return (
+    <Screen title={formatWeek(weekStart, language)}>
+      <QueryContent query={query}>
+        {(detail) =>
+          detail ? (
+            <Report {...detail} />
+          ) : (
+            <MessageState
+              illustration={<IconBadge name="calendar-blank-outline" />}
+              title={t('missing.title')}
+              message={t('missing.message')}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  sentence: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { WeeklyReport, WeekTotals } from '../../domain/reports/weeklyReport';
+import type { Language } from '../../domain/settings/settings';
+import type { PeriodDay } from '../../domain/statistics/period';
+import {
+  getDailyAverage,
+  getDailyChange,
+  getDirection,
+  getIndexChange,
+  type UsageMetric,
+} from '../../domain/statistics/weekComparison';
+import { formatDuration, formatWeekday } from '../../i18n/formatters';
+import { getTranslator } from '../../i18n/i18n';
+
+export function formatReportSentence(report: WeeklyReport, language: Language): string {
+  const t = getTranslator(language, 'reports');
+  const average = Math.round(report.avgIndex);
+  const change = getIndexChange(report);
+  return change === null
+    ? t('summary.first', { average })
+    : t(`summary.${getDirection(change)}`, { average, points: Math.abs(change) });
+}
+
+export function formatUsage(value: number, metric: UsageMetric, language: Language): string {
+  return metric === 'unlocks' ? String(value) : formatDuration(value, language);
+}
+
+/** Returns "35 min less a day", or the daily average when there is no change to tell. */
+export function formatDailyComparison(
+  week: WeekTotals,
+  previousWeek: WeekTotals | null,
+  metric: UsageMetric,
+  language: Language,
+): string {
+  const change = previousWeek ? getDailyChange(week, previousWeek, metric) : 0;
+  const amount = change === 0 ? getDailyAverage(week, metric) : Math.abs(change);
+  const unit = metric === 'unlocks' ? 'unlocks' : 'duration';
+  const direction = previousWeek ? getDirection(change) : 'first';
+  return getTranslator(language, 'reports')(`${unit}.${direction}`, {
+    value: formatUsage(amount, metric, language),
+  });
+}
+
+/** Returns "5 goal days. A shield covered Saturday. Missed: Sunday." `days` run from Monday. */
+export function formatDayStatuses(days: readonly PeriodDay[], language: Language): string {
+  const t = getTranslator(language, 'reports');
+  const metCount = days.filter(({ summary }) => summary?.status === 'met').length;
+  const exceptions = (['shielded', 'missed', 'unrated'] as const).flatMap((status) => {
+    const weekdays = days.flatMap(({ summary }, weekdayIndex) =>
+      summary?.status === status ? formatWeekday(weekdayIndex, 'long', language) : [],
+    );
+    return weekdays.length === 0 ? [] : t(`days.${status}`, { weekdays: weekdays.join(', ') });
+  });
+  return [t('days.met', { count: metCount }), ...exceptions].join(' ');
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CompactIndexRing } from '../../components/CompactIndexRing';
+import { ListRow } from '../../components/ListRow';
+import { Tile } from '../../components/Tile';
+import type { WeeklyReport } from '../../domain/reports/weeklyReport';
+import { formatWeek } from '../../i18n/weekText';
+import { useLanguage } from '../../store/useSettings';
+import { formatReportSubtitle } from './reportListText';
+
+export function ReportRow({ report }: { report: WeeklyReport }): ReactElement {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { weekStart } = report;
+  const average = Math.round(report.avgIndex);
+  const title = formatWeek(weekStart, language);
+  const subtitle = formatReportSubtitle(report, language);
+  return (
+    <Tile isPadded={false}>
+      <ListRow
+        title={title}
+        titleVariant="titleMedium"
+        subtitle={subtitle}
+        aria-label={[title, `${t('figures.average')} ${average}`, subtitle].join(', ')}
+        leading={<CompactIndexRing balanceIndex={average} />}
+        hasChevron
+        onPress={() => navigation.navigate('WeeklyReport', { weekStart })}
+      />
+    </Tile>
+  );
+}
