@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StorageError } from '../../src/services/StorageError';
 import { createTestPhone } from '../support/createTestPhone';
 import { flushApp, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
 
@@ -97,14 +98,16 @@ describe('with unsaved edits', () => {
     expect(screen.getByText('80 left')).toBeOnTheScreen();
   });
 
-  it('keeps them and says so when the save fails', async () => {
+  it('keeps them and names the cause when the save fails', async () => {
     const phone = await openGoals();
     await typeValue('Unlocks', '60');
-    jest.spyOn(phone.services.database, 'write').mockRejectedValueOnce(new Error('Failed.'));
+    jest
+      .spyOn(phone.services.database, 'write')
+      .mockRejectedValueOnce(new StorageError('diskFull', 'Failed.'));
 
     await pressButton('Save goals');
 
-    expect(screen.getByText('That wasn’t saved. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText(/your phone is out of space/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Unlocks')).toHaveDisplayValue('60');
   });
 });
@@ -118,4 +121,13 @@ it('offers the overlay permission while it is missing', async () => {
   expect(phone.services.permissions.prompts).toEqual([
     { method: 'request', permission: 'overlay' },
   ]);
+});
+
+it('previews the edge light', async () => {
+  const phone = await openGoals();
+  const showGlow = jest.spyOn(phone.services.edgeLight, 'showGlow');
+
+  await pressButton('Preview');
+
+  expect(showGlow).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../theme/appTheme';
@@ -35,6 +35,11 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The line above the footer shows that content continues beneath it.
+  const footerLineColor =
+    contentHeight > viewportHeight + SPACING.lg ? colors.outlineVariant : colors.background;
   const bottomInset = footer ? 0 : insets.bottom;
   return (
     // An edge-to-edge window is not resized for the keyboard, so the padding is needed on Android.
@@ -47,6 +52,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
           >
             {children}
@@ -57,7 +64,12 @@ export function Screen({
           </View>
         )}
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + SPACING.md, borderColor: footerLineColor },
+            ]}
+          >
             {footer}
           </View>
         ) : null}
@@ -70,5 +82,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, gap: TILE_GAP },
-  footer: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.md, gap: SPACING.sm },
 });

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { i18n } from '../i18n/i18n';
+import { StorageError } from '../services/StorageError';
 import { useAppTheme } from '../theme/appTheme';
 import type { IconName } from '../theme/icons';
 import { GUTTER, MIN_HEIGHTS, RADII, SPACING } from '../theme/layout';
+import { TRANSITION_MS } from '../theme/motion';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -14,6 +18,11 @@ const BOTTOM_OFFSET = MIN_HEIGHTS.button + SPACING.xxl;
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSaveError(error: unknown): void {
+  const isDiskFull = error instanceof StorageError && error.failure === 'diskFull';
+  showToast(i18n.t(isDiskFull ? 'diskFullError' : 'saveError'), 'error');
 }
 
 function ToastBody({ icon, message }: { icon: IconName; message?: string }): ReactElement | null {
@@ -36,8 +45,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : TRANSITION_MS;
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      animationConfig={{ type: 'timing', duration }}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { listAppGrades } from '../db/repositories/appGradeRepository';
 import type { GoalValues } from '../domain/goals/goals';
+import { previewEdgeLight } from '../processing/previewEdgeLight';
 import { syncInstalledApps } from '../processing/gradeApps';
 import { completeOnboarding, saveGoals } from '../processing/userChanges';
 import type { SqlConnection } from '../services/Database';
@@ -12,6 +13,7 @@ interface GoalActions {
   saveGoals(values: GoalValues): Promise<void>;
   /** Also imports Android's history, and reports the imported fraction to `onProgress`. */
   completeOnboarding(values: GoalValues, onProgress: (fraction: number) => void): Promise<void>;
+  previewEdgeLight(): Promise<void>;
 }
 
 export function useGoalActions(): GoalActions {
@@ -28,6 +30,7 @@ export function useGoalActions(): GoalActions {
       // Awaited, so that the import screen stays until Home replaces it.
       await reloadAppStores(stores);
     },
+    previewEdgeLight: () => previewEdgeLight(services),
   };
 }
 

@@ -1,3 +1,4 @@
+import { publishStatus } from '../processing/publishStatus';
 import { reloadAppStores, useAppStores } from './appStores';
 import { useServices } from './ServicesContext';
 
@@ -8,7 +9,13 @@ interface StorageRecovery {
 }
 
 export function useStorageRecovery(): StorageRecovery {
-  const { database } = useServices();
+  const services = useServices();
   const stores = useAppStores();
-  return { retry: () => reloadAppStores(stores), eraseDatabase: () => database.erase(0) };
+  return {
+    retry: () => reloadAppStores(stores),
+    async eraseDatabase() {
+      await services.database.erase(0);
+      await publishStatus(services);
+    },
+  };
 }

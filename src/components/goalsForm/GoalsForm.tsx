@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGoalActions } from '../../store/useGoals';
 import { usePermissions } from '../../store/usePermissions';
 import { SPACING, TILE_GAP, TILE_PADDING } from '../../theme/layout';
+import { Button } from '../Button';
 import { Sentence } from '../Sentence';
 import { SwitchRow } from '../SwitchRow';
 import { Tile } from '../Tile';
+import { showToast } from '../toast';
 import { useSystemSettings } from '../useSystemSettings';
 import { WarningBanner } from '../WarningBanner';
 import { FloorField, StepperField } from './GoalFields';
@@ -16,6 +19,7 @@ function EdgeLightTile({ control }: { control: GoalsControl }): ReactElement {
   const { t } = useTranslation(['goals', 'common']);
   const { granted } = usePermissions();
   const { requestPermission } = useSystemSettings();
+  const { previewEdgeLight } = useGoalActions();
   const {
     field: { value: isOn, onChange },
   } = useController({ control, name: 'edgeLightOn' });
@@ -35,6 +39,16 @@ function EdgeLightTile({ control }: { control: GoalsControl }): ReactElement {
             message={t('overlayHint')}
             actionLabel={t('common:allow')}
             onAction={() => requestPermission('overlay')}
+          />
+        )}
+        {isOn && granted.overlay && (
+          <Button
+            variant="tonal"
+            icon="play-circle-outline"
+            label={t('preview')}
+            onPress={() =>
+              void previewEdgeLight().catch(() => showToast(t('previewError'), 'error'))
+            }
           />
         )}
       </View>

@@ -8,7 +8,7 @@ import { useGoalsForm } from '../../components/goalsForm/useGoalsForm';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Tile } from '../../components/Tile';
-import { showToast } from '../../components/toast';
+import { showSaveError, showToast } from '../../components/toast';
 import { useUnsavedEditsGuard } from '../../components/useUnsavedEditsGuard';
 import { useGoalActions, useManagedAppCount } from '../../store/useGoals';
 
@@ -32,7 +32,7 @@ function AppGradesTile(): ReactElement {
 }
 
 export function GoalsScreen(): ReactElement {
-  const { t } = useTranslation(['goals', 'common']);
+  const { t } = useTranslation('goals');
   const navigation = useNavigation();
   const { saveGoals } = useGoalActions();
   const { control, handleSubmit, formState } = useGoalsForm();
@@ -49,8 +49,8 @@ export function GoalsScreen(): ReactElement {
       await saveGoals(values);
       showToast(t('saved'));
       setIsSaved(true);
-    } catch {
-      showToast(t('common:saveError'), 'error');
+    } catch (error) {
+      showSaveError(error);
     }
   });
 

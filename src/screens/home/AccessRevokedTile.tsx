@@ -6,15 +6,17 @@ import { Button } from '../../components/Button';
 import { IconBadge } from '../../components/IconBadge';
 import { Sentence } from '../../components/Sentence';
 import { Tile } from '../../components/Tile';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useSystemSettings } from '../../components/useSystemSettings';
 import { RADII, SPACING } from '../../theme/layout';
 
 export function AccessRevokedTile(): ReactElement {
   const { t } = useTranslation('home');
   const { requestPermission } = useSystemSettings();
+  const isShortScreen = useIsShortScreen();
   return (
     <Tile style={styles.tile}>
-      <IconBadge name="eye-off-outline" />
+      {!isShortScreen && <IconBadge name="eye-off-outline" />}
       <Sentence role="heading">{t('accessRevoked.title')}</Sentence>
       <AppText variant="bodyLarge" color="onSurfaceVariant">
         {t('accessRevoked.message')}

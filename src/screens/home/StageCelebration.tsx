@@ -8,7 +8,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { MascotPond } from '../../components/mascot/MascotPond';
 import { Sentence } from '../../components/Sentence';
-import { showToast } from '../../components/toast';
+import { showSaveError } from '../../components/toast';
 import { getStage, isLaterStage, type Stage } from '../../domain/streak/stage';
 import { useUpdateSettings } from '../../store/useSettings';
 import { useStatus } from '../../store/useStatus';
@@ -41,7 +41,7 @@ function GrowingMascot({ previousStage, stage }: GrowingMascotProps): ReactEleme
 
 /** A sheet that shows each new stage once. Several stages gained at once are shown as one. */
 export function StageCelebration(): ReactElement {
-  const { t } = useTranslation(['streak', 'common']);
+  const { t } = useTranslation('streak');
   const isFocused = useIsFocused();
   const { streak, settings } = useStatus();
   const updateSettings = useUpdateSettings();
@@ -53,9 +53,7 @@ export function StageCelebration(): ReactElement {
 
   const dismissSheet = (): void => {
     setDismissedStage(stage);
-    updateSettings({ celebratedStage: stage }).catch(() =>
-      showToast(t('common:saveError'), 'error'),
-    );
+    updateSettings({ celebratedStage: stage }).catch(showSaveError);
   };
 
   return (

@@ -6,22 +6,20 @@ import { GoalsForm } from '../../components/goalsForm/GoalsForm';
 import { useGoalsForm } from '../../components/goalsForm/useGoalsForm';
 import { NoteLine } from '../../components/NoteLine';
 import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/toast';
+import { showSaveError } from '../../components/toast';
 import { useUnsavedEditsGuard } from '../../components/useUnsavedEditsGuard';
 import { useGoalActions } from '../../store/useGoals';
 import { FirstImportScreen } from './FirstImportScreen';
 import { StepHeader } from './StepHeader';
 
 export function GoalsSetupScreen(): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation('onboarding');
   const { completeOnboarding } = useGoalActions();
   const { control, handleSubmit, formState } = useGoalsForm();
   const [importedFraction, setImportedFraction] = useState(0);
   const discardDialog = useUnsavedEditsGuard(formState.isDirty);
   const submit = handleSubmit((values) =>
-    completeOnboarding(values, setImportedFraction).catch(() =>
-      showToast(t('common:saveError'), 'error'),
-    ),
+    completeOnboarding(values, setImportedFraction).catch(showSaveError),
   );
 
   if (formState.isSubmitting) return <FirstImportScreen fraction={importedFraction} />;

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AnimatedIndex } from '../../components/AnimatedIndex';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IndexScene } from '../../components/IndexScene';
 import { Screen } from '../../components/Screen';
 import { Sentence } from '../../components/Sentence';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { FeatureRow } from './FeatureRow';
-import { EXAMPLE_INDEX, SHORT_SCREEN_HEIGHT } from './illustrations';
+import { EXAMPLE_INDEX } from './illustrations';
 import { StepHeader } from './StepHeader';
 
 export function IntroScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'backup']);
   const navigation = useNavigation();
-  const scale = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 0.55 : 0.85;
+  const scale = useIsShortScreen() ? 0.55 : 0.85;
   const text = t('intro', { returnObjects: true });
   return (
     <Screen

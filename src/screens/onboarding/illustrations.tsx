@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Mascot } from '../../components/mascot/Mascot';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { formatBand, formatReason } from '../../i18n/statusText';
 import { useLanguage } from '../../store/useSettings';
 import { useAppTheme } from '../../theme/appTheme';
@@ -15,12 +15,9 @@ import { RADII, SPACING } from '../../theme/layout';
 export const EXAMPLE_INDEX = 72;
 const EXAMPLE_REASON = { kind: 'rest', minutes: 45, isContinuous: true, change: 11 } as const;
 
-/** Under this height in dp, the illustrations shrink to leave room for the text. */
-export const SHORT_SCREEN_HEIGHT = 760;
-
 function Frame({ children }: { children: (mascotSize: number) => ReactNode }): ReactElement {
   const { colors } = useAppTheme();
-  const isShort = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShort = useIsShortScreen();
   return (
     <View
       aria-hidden
