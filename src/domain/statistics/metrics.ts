@@ -16,6 +16,7 @@ export interface HourTotals extends Omit<HourSummary, 'date' | 'startMs' | 'minI
 
 /** Returns the rounded daily mean; for the index, the mean of all samples. Null without `days`. */
 export function averageDays(days: readonly DaySummary[], metric: Metric): number | null {
+  // A report's sums hold for any number of days, and sharing them keeps the two in agreement.
   const totals = summarizeWeek(days);
   if (!totals) return null;
   return Math.round(metric === 'avgIndex' ? totals.avgIndex : totals[metric] / totals.dayCount);

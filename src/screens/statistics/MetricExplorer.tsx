@@ -42,4 +42,4 @@ export function MetricExplorer({ statistics }: { statistics: Statistics }): Reac
   );
 }
 
-const styles = StyleSheet.create({ sentence: { marginVertical: SPACING.xs } });
+const styles = StyleSheet.create({ sentence: { marginTop: SPACING.xs } });

@@ -6,12 +6,13 @@ import { BarChart } from '../../components/charts/BarChart';
 import { getIndexBarColor, type ChartBar } from '../../components/charts/barChartModel';
 import { INDEX_TICKS, VALUE_AXIS_WIDTH } from '../../components/charts/plotLayout';
 import { DayMark } from '../../components/DayMark';
+import { Icon } from '../../components/Icon';
 import type { PeriodDay } from '../../domain/statistics/period';
 import { formatDate, formatWeekday } from '../../i18n/formatters';
 import { useLanguage } from '../../store/useSettings';
 import { formatDayStatuses } from './reportText';
 
-const MARK_SIZE = 16;
+const MARK_SIZE = 18;
 
 /** `days` run from Monday. A selected day's read-out names the mark below its bar. */
 export function WeekChart({
@@ -50,9 +51,13 @@ export function WeekChart({
       }}
     >
       <View style={styles.marks}>
-        {days.map(({ date, summary }) => (
-          <DayMark key={date} kind={summary?.status ?? 'noData'} size={MARK_SIZE} />
-        ))}
+        {days.map(({ date, summary }) =>
+          summary?.status === 'met' ? (
+            <Icon key={date} name="check-circle" size={MARK_SIZE} color="primary" />
+          ) : (
+            <DayMark key={date} kind={summary?.status ?? 'noData'} size={MARK_SIZE} />
+          ),
+        )}
       </View>
       <AppText variant="labelMedium" color="onSurfaceVariant">
         {formatDayStatuses(days, language)}

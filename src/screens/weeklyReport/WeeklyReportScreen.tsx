@@ -32,6 +32,9 @@ function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): R
   const language = useLanguage();
   const { minIndex, daysMet, dayCount } = report;
   const average = Math.round(report.avgIndex);
+  const ratedDayCount = days.filter(
+    ({ summary }) => summary && summary.status !== 'unrated',
+  ).length;
   const lowestDayIndex = days.findIndex(({ summary }) => summary?.minIndex === minIndex);
   const lowestWeekday = formatWeekday(lowestDayIndex, 'short', language);
   return (
@@ -47,7 +50,10 @@ function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): R
         figures={[
           { value: average, label: t('figures.average') },
           { value: minIndex, label: t('figures.lowest', { weekday: lowestWeekday }) },
-          { value: `${daysMet}/${dayCount}`, label: t('figures.goalDays') },
+          {
+            value: ratedDayCount === 0 ? '–' : `${daysMet}/${ratedDayCount}`,
+            label: t('figures.goalDays'),
+          },
         ]}
       />
       <WeekChart days={days} defaultIndex={lowestDayIndex} />
