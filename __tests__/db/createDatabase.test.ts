@@ -63,6 +63,19 @@ it('refuses a database from a newer release', async () => {
   await expect(readAfterRestart(services)).rejects.toMatchObject({ failure: 'newerVersion' });
 });
 
+it('opens a new connection after it finds a corrupt page', async () => {
+  const { database } = await createServicesWithData();
+  const getConnection = () => database.read(async (sql) => sql);
+  const firstConnection = await getConnection();
+
+  const failingRead = database.read(() =>
+    Promise.reject(new Error('database disk image is malformed')),
+  );
+
+  await expect(failingRead).rejects.toMatchObject({ failure: 'corrupt' });
+  expect(await getConnection()).not.toBe(firstConnection);
+});
+
 it('rolls back a failed write and notifies no listener', async () => {
   const { database } = await createServicesWithData();
   const listener = jest.fn();

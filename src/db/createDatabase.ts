@@ -62,7 +62,13 @@ export function createDatabase({ driver, keyStore, cryptography }: DatabaseDepen
         connection ??= await openConnection(driver, await loadOrCreateSecret());
         return await operation(connection);
       } catch (error) {
-        throw toStorageError(error);
+        const mappedError = toStorageError(error);
+        // After a page fails authentication, SQLCipher 4.7 reports "out of memory" for every
+        // statement on that connection.
+        if (mappedError instanceof StorageError && mappedError.failure === 'corrupt') {
+          await closeConnection();
+        }
+        throw mappedError;
       }
     });
   }
