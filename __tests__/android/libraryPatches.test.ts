@@ -21,6 +21,23 @@ describe('expo-background-task', () => {
   });
 });
 
+describe('expo-modules-core', () => {
+  it('keeps the JavaScript runtime after a background task', () => {
+    const loader = readText(
+      'node_modules/expo-modules-core/android/src/main/java/expo/modules/adapters/react/apploader',
+      'RNHeadlessAppLoader.kt',
+    );
+    expect(loader).not.toContain('reactHost.destroy');
+  });
+
+  it('has no prebuilt archive that would replace the patched source', () => {
+    const { android } = JSON.parse(
+      readText('node_modules/expo-modules-core/expo-module.config.json'),
+    );
+    expect(android).not.toHaveProperty('publication');
+  });
+});
+
 describe('react-native-android-widget', () => {
   const sourceDirectory = 'node_modules/react-native-android-widget/android/src/main';
   const readJava = (name) => readText(sourceDirectory, 'java/com/reactnativeandroidwidget', name);
