@@ -6,10 +6,7 @@ import { publishGoalNotices } from './outputs/publishGoalNotices';
 import { publishNotification } from './outputs/publishNotification';
 import { publishWidgets } from './outputs/publishWidgets';
 
-/**
- * In order: dismissing the notices also removes a status notification that has no service, and
- * `scheduleRun` needs the service that the notification starts.
- */
+/** In order: `scheduleRun` needs the service that the notification starts. */
 const PUBLISHERS = {
   goalNotices: publishGoalNotices,
   notification: publishNotification,
