@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../theme/appTheme';
 import { GUTTER, SPACING, TILE_GAP } from '../theme/layout';
@@ -7,13 +13,15 @@ import { ScreenHeader } from './ScreenHeader';
 
 /** Keeps lines readable on a tablet or an unfolded phone. */
 const MAX_CONTENT_WIDTH = 600;
+/** Above this font scale, a pinned footer would leave too little room for the content. */
+const MAX_PINNED_FONT_SCALE = 1.3;
 
 interface ScreenProps {
   /** Adds the standard header, with a back button. */
   title?: string;
   /** A custom header, for a screen without `title`. */
   header?: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned below the content and above the keyboard; with large text it scrolls with the content. */
   footer?: ReactNode;
   /** False when `children` hold their own virtualised list. */
   isScrollable?: boolean;
@@ -40,7 +48,10 @@ export function Screen({
   // The line above the footer shows that content continues beneath it.
   const footerLineColor =
     contentHeight > viewportHeight + SPACING.lg ? colors.outlineVariant : colors.background;
-  const bottomInset = footer ? 0 : insets.bottom;
+  const { fontScale } = useWindowDimensions();
+  const isFooterInline = isScrollable && fontScale > MAX_PINNED_FONT_SCALE;
+  const isFooterPinned = Boolean(footer) && !isFooterInline;
+  const bottomInset = isFooterPinned ? 0 : insets.bottom;
   return (
     // An edge-to-edge window is not resized for the keyboard, so the padding is needed on Android.
     <KeyboardAvoidingView
@@ -57,13 +68,14 @@ export function Screen({
             contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
           >
             {children}
+            {footer && isFooterInline ? <View style={styles.inlineFooter}>{footer}</View> : null}
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fill, { paddingBottom: bottomInset }]}>
             {children}
           </View>
         )}
-        {footer ? (
+        {isFooterPinned ? (
           <View
             style={[
               styles.footer,
@@ -82,5 +94,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, gap: TILE_GAP },
+  inlineFooter: { marginTop: 'auto', gap: SPACING.sm },
   footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.md, gap: SPACING.sm },
 });
