@@ -1,4 +1,4 @@
-import { publishRestoredData } from '../../src/backup/importBackup';
+import { publishRestoredData } from '../../src/backup/publishRestoredData';
 import { updateSettings } from '../../src/processing/userChanges';
 import { createNewPhone, createUsedPhone, exportBytes, importBytes } from '../support/backups';
 import { createTestPhone, ESSENTIAL_APP, MANAGED_APP } from '../support/createTestPhone';

@@ -1,5 +1,6 @@
 import { deleteAllData } from '../../src/backup/deleteAllData';
-import { publishRestoredData, restoreBackup } from '../../src/backup/importBackup';
+import { restoreBackup } from '../../src/backup/importBackup';
+import { publishRestoredData } from '../../src/backup/publishRestoredData';
 import { createDatabase } from '../../src/db/createDatabase';
 import { refreshUsage } from '../../src/processing/refreshUsage';
 import { changeAppGrade } from '../../src/processing/userChanges';

@@ -4,7 +4,7 @@ import type { AppDriver } from './AppDriver';
 export const BACKUP_PASSWORD = 'test1234';
 
 export function fillField(app: AppDriver, labelKey: string, text: string): Promise<void> {
-  return app.page.getByLabel(app.translate(labelKey), { exact: true }).fill(text);
+  return app.page.getByRole('textbox', { name: app.translate(labelKey), exact: true }).fill(text);
 }
 
 export async function fillNewPassword(app: AppDriver): Promise<void> {

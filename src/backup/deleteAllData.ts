@@ -1,4 +1,5 @@
-import { publishStatus, runBetweenPublications } from '../processing/publishStatus';
+import { runBetweenPublications } from '../processing/outputs/outputCache';
+import { publishStatus } from '../processing/publishStatus';
 import type { Services } from '../services/Services';
 
 /** Returns the phone to its state before onboarding. Saved backup files are not touched. */

@@ -1,8 +1,7 @@
 import { loadAppState, saveAppState } from '../db/repositories/appStateRepository';
 import { replaceAllRows } from '../db/repositories/backupRepository';
 import type { AppState } from '../domain/appState';
-import { syncInstalledApps } from '../processing/gradeApps';
-import { publishStatus, runBetweenPublications } from '../processing/publishStatus';
+import { runBetweenPublications } from '../processing/outputs/outputCache';
 import type { ProgressListener } from '../processing/recordTimeline';
 import { resumeAfterRestore } from '../processing/resumeAfterRestore';
 import type { PickedDocument } from '../services/Documents';
@@ -62,11 +61,4 @@ export function restoreBackup(
       await resumeAfterRestore(sql, services.clock);
     }),
   );
-}
-
-/** Step 4: makes this phone follow the restored data. The restore stands if this fails. */
-export async function publishRestoredData(services: Services): Promise<void> {
-  await services.notifier.dismissAllNotices().catch(console.warn);
-  await syncInstalledApps(services).catch(console.warn);
-  await publishStatus(services);
 }

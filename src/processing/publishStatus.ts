@@ -31,11 +31,3 @@ export function publishStatus(services: Services): Promise<void> {
     }
   });
 }
-
-/** Keeps a publication from saving a glow or notice of the old data over what `replaceData` writes. */
-export function runBetweenPublications(
-  services: Services,
-  replaceData: () => Promise<void>,
-): Promise<void> {
-  return getOutputCache(services).mutex.runExclusive(replaceData);
-}

@@ -2,12 +2,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { summarizeBackup, type BackupContents, type BackupSummary } from '../backup/backupContents';
 import { BackupError, type BackupFailure } from '../backup/BackupError';
 import type { Envelope } from '../backup/envelope';
-import {
-  openBackup,
-  publishRestoredData,
-  readBackupFile,
-  restoreBackup,
-} from '../backup/importBackup';
+import { openBackup, readBackupFile, restoreBackup } from '../backup/importBackup';
+import { publishRestoredData } from '../backup/publishRestoredData';
 import type { PickedDocument } from '../services/Documents';
 import type { Services } from '../services/Services';
 import { StorageError } from '../services/StorageError';

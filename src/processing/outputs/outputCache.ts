@@ -22,3 +22,11 @@ export function getOutputCache(services: Services): OutputCache {
   cachesByServices.set(services, cache);
   return cache;
 }
+
+/** Keeps a publication from saving a glow or notice of the old data over what `replaceData` writes. */
+export function runBetweenPublications(
+  services: Services,
+  replaceData: () => Promise<void>,
+): Promise<void> {
+  return getOutputCache(services).mutex.runExclusive(replaceData);
+}

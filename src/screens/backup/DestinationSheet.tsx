@@ -11,7 +11,7 @@ import { SPACING } from '../../theme/layout';
 import { FileRow } from './FileRow';
 
 export function DestinationSheet({ state }: { state: BackupExportState }): ReactElement {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation('backup');
   const { file, activeDestination, failure } = state;
 
   async function saveFile(): Promise<void> {

@@ -29,7 +29,7 @@ export function FileRow({ fileName, byteCount, trailing }: FileRowProps): ReactE
             : t('size.megabytes', { size: (byteCount / BYTES_PER_MB).toFixed(1) })}
         </AppText>
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -37,4 +37,6 @@ export function FileRow({ fileName, byteCount, trailing }: FileRowProps): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
+  // Cancels a text button's padding, so that its label aligns with the tile's content.
+  trailing: { marginHorizontal: -SPACING.md },
 });

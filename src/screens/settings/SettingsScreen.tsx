@@ -13,7 +13,7 @@ import { StatusBarRow } from './StatusBarRow';
 import { TrackingTile } from './TrackingTile';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'backup']);
   const { navigate } = useNavigation();
   return (
     <Screen title={t('title')}>
@@ -48,7 +48,7 @@ export function SettingsScreen(): ReactElement {
       <Tile isPadded={false}>
         <ListRow
           icon="archive-lock-outline"
-          title={t('data.backup')}
+          title={t('backup:title')}
           hasChevron
           onPress={() => navigate('Backup')}
         />
