@@ -5,6 +5,19 @@ import { defineScreenshots } from '../support/defineScreenshots';
 const openView = (view: string, metric: string) => (app: AppDriver) =>
   app.tapKeys('home:statistics', `statistics:view.${view}`, `statistics:metric.${metric}`);
 
+async function openWithRead(app: AppDriver, outcome: 'pending' | 'failing') {
+  await app.getControl(app.translate('home:statistics')).waitFor();
+  await app.page.evaluate((isFailing) => {
+    const { database } = window.preview!.phone.services;
+    const { read } = database;
+    database.read = (operation) => {
+      if (operation.name !== 'loadStatistics') return read(operation);
+      return isFailing ? Promise.reject(new Error('disk I/O error')) : new Promise(() => {});
+    };
+  }, outcome === 'failing');
+  await openStatistics(app);
+}
+
 defineScreenshots('statistics', {
   'hourly-index': { scenario: 'recent-gap', isFullHeight: true, arrange: openStatistics },
   'hourly-screen': { arrange: openView('hourly', 'screenMin') },
@@ -27,6 +40,8 @@ defineScreenshots('statistics', {
     isFullHeight: true,
     arrange: openView('daily', 'unlocks'),
   },
+  loading: { arrange: (app) => openWithRead(app, 'pending') },
+  error: { arrange: (app) => openWithRead(app, 'failing') },
   empty: {
     async arrange(app) {
       await openStatistics(app);

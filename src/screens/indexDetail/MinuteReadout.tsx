@@ -23,7 +23,8 @@ export function MinuteReadout({
 }: MinuteReadoutProps): ReactElement {
   const { colors, typeScale } = useAppTheme();
   const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
-  const explanationLineCount = fontScale > 1 ? 2 : 1;
+  const hasLargeText = fontScale > 1;
+  const explanationLineCount = hasLargeText ? 2 : 1;
   const textProps = {
     color: isInverted ? 'inverseOnSurface' : 'onSurface',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -46,8 +47,8 @@ export function MinuteReadout({
         {value ?? '–'}
       </AppText>
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText {...textProps} variant="labelLarge" numberOfLines={1} style={styles.texts}>
+        <View style={!hasLargeText && styles.titleLine}>
+          <AppText {...textProps} variant="labelLarge" numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
           <AppText {...textProps} variant="numericMedium" style={styles.time}>
@@ -59,7 +60,7 @@ export function MinuteReadout({
           variant="labelMedium"
           color={isInverted ? 'inverseOnSurface' : 'onSurfaceVariant'}
           numberOfLines={explanationLineCount}
-          ellipsizeMode={explanationLineCount === 1 ? 'middle' : 'tail'}
+          ellipsizeMode={hasLargeText ? 'tail' : 'middle'}
           style={{ minHeight: explanationLineCount * typeScale.labelMedium.lineHeight * fontScale }}
         >
           {explanation}
@@ -80,6 +81,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.medium,
   },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
   time: { fontSize: 13 },
 });

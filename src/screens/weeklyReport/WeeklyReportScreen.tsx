@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FigureTiles } from '../../components/FigureTiles';
 import { IconBadge } from '../../components/IconBadge';
 import { Mascot } from '../../components/mascot/Mascot';
@@ -26,10 +26,13 @@ import { WeekTopApps } from './WeekTopApps';
 import { WeekUsage } from './WeekUsage';
 
 const MASCOT_SIZE = 116;
+/** At a font scale of 1. The mascot moves above a sentence that would be narrower. */
+const MIN_SENTENCE_WIDTH = 180;
 
 function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): ReactElement {
   const { t } = useTranslation('reports');
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const { minIndex, daysMet, dayCount } = report;
   const average = Math.round(report.avgIndex);
   const ratedDayCount = days.filter(
@@ -40,7 +43,9 @@ function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): R
   return (
     <>
       <View style={styles.opening}>
-        <Sentence style={styles.sentence}>{formatReportSentence(report, language)}</Sentence>
+        <Sentence style={[styles.sentence, { flexBasis: MIN_SENTENCE_WIDTH * fontScale }]}>
+          {formatReportSentence(report, language)}
+        </Sentence>
         <Mascot stage={stage} band={getBand(average)} size={MASCOT_SIZE} isAnimated />
       </View>
       {dayCount < DAYS_PER_WEEK && (
@@ -92,6 +97,11 @@ export function WeeklyReportScreen({
 }
 
 const styles = StyleSheet.create({
-  opening: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  sentence: { flex: 1 },
+  opening: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  sentence: { flexGrow: 1, flexShrink: 1 },
 });
