@@ -39,7 +39,6 @@ it('covers every table of the database', async () => {
 });
 
 it('round-trips arbitrary rows', async () => {
-  // sql.js cuts text at U+0000 and drops a leading U+FEFF.
   const text = fc.oneof(
     fc.string({ unit: 'grapheme', minLength: 1 }),
     fc.constantFrom('__proto__', "'); DROP TABLE gaps; --", 'a\nb\u2028"\\', '👨‍👩‍👧 도롱', '12'),

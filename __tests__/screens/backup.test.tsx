@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_FILE_BYTE_COUNT, sealPayload } from '../../src/backup/envelope';
 import { createDatabase } from '../../src/db/createDatabase';
+import { LANGUAGES } from '../../src/domain/settings/settings';
+import { getTranslator } from '../../src/i18n/i18n';
 import { updateSettings } from '../../src/processing/userChanges';
+import { StorageError } from '../../src/services/StorageError';
 import {
   createNewPhone,
   createUsedPhone,
@@ -129,6 +132,13 @@ describe('import', () => {
     expect(screen.queryByLabelText('Password')).toBeNull();
   });
 
+  it.each(LANGUAGES)('has a message of its own for each failure in %s', (language) => {
+    const t = getTranslator(language, 'backup');
+    const messages = Object.values(t('import.failure', { returnObjects: true }));
+
+    expect(new Set(messages).size).toBe(messages.length);
+  });
+
   it('reports values out of range before the confirmation', async () => {
     const payload = new TextEncoder().encode('{"createdAtMs":-1}');
     await openSettings(await sealPayload(oldPhone.services.cryptography, PASSWORD, payload));
@@ -186,6 +196,22 @@ describe('import', () => {
     expect(goals).toMatchObject({ floor: 25, unlocks: 1 });
     expect(settings).toEqual((await oldPhone.loadState()).settings);
   });
+});
+
+it.each([
+  ['corrupt', 1],
+  ['diskFull', 1],
+  ['keyStoreUnavailable', 0],
+  ['newerVersion', 0],
+] as const)('after the storage failure %s, shows %d restore buttons', async (failure, count) => {
+  const phone = await createPhone();
+  jest
+    .spyOn(phone.services.driver, 'open')
+    .mockRejectedValue(new StorageError(failure, 'Injected.'));
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: 'Restore from a backup' })).toHaveLength(count);
 });
 
 describe('a restore over a database whose key is lost', () => {

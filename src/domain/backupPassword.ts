@@ -17,7 +17,7 @@ export function isPasswordLongEnough(password: string): boolean {
 }
 
 const passwordPairSchema = z.object({ password: z.string(), confirmation: z.string() });
-export type PasswordPair = z.infer<typeof passwordPairSchema>;
+type PasswordPair = z.infer<typeof passwordPairSchema>;
 
 export function isPasswordConfirmed({ password, confirmation }: PasswordPair): boolean {
   return confirmation !== '' && normalizePassword(password) === normalizePassword(confirmation);

@@ -11,7 +11,7 @@ import { reloadAppStores, type AppStores } from './appStores';
 import type { Failure } from './statusStore';
 
 export type { BackupSummary };
-export type ImportFailure = BackupFailure | 'diskFull' | 'restoreFailed';
+type ImportFailure = BackupFailure | 'diskFull' | 'restoreFailed';
 
 /** After any other failure the data is intact, and a retry or an update opens it. */
 export const RESTORABLE_FAILURES: readonly Failure[] = ['keyLost', 'corrupt', 'diskFull'];

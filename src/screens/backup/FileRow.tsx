@@ -20,9 +20,7 @@ export function FileRow({ fileName, byteCount, trailing }: FileRowProps): ReactE
     <View style={styles.row}>
       <Icon name="file-lock-outline" />
       <View accessible style={styles.texts}>
-        <AppText variant="bodyLarge" numberOfLines={3}>
-          {fileName}
-        </AppText>
+        <AppText variant="bodyLarge">{fileName}</AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {byteCount < BYTES_PER_MB
             ? t('size.kilobytes', { size: Math.ceil(byteCount / BYTES_PER_KB) })
