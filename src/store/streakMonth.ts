@@ -22,7 +22,7 @@ export interface StreakMonth {
   onboardedAtMs: number | null;
 }
 
-async function loadStreakMonth(
+export async function loadStreakMonth(
   sql: SqlConnection,
   clock: Clock,
   requestedMonthStart: LocalDate | null,
