@@ -2,13 +2,18 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
+import { createStatementCache, type PreparedStatement } from '../src/db/statementCache';
 import type { DatabaseDriver, DriverConnection, SqlValue } from '../src/services/Database';
 
 type Callback<Result> = (error: Error | null, result: Result) => void;
 
 // Declared here so that the project type-checks without this directory's packages installed.
+interface NativeStatement {
+  all(parameters: SqlValue[], callback: Callback<unknown[]>): void;
+  finalize(callback: Callback<void>): void;
+}
 interface NativeDatabase {
-  all(statement: string, parameters: SqlValue[], callback: Callback<unknown[]>): void;
+  prepare(statement: string, callback: Callback<void>): NativeStatement;
   close(callback: Callback<void>): void;
 }
 interface NativeModule {
@@ -18,6 +23,21 @@ interface NativeModule {
 const sqlCipher: NativeModule = createRequire(__filename)('@journeyapps/sqlcipher');
 
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
+
+async function prepareStatement(
+  database: NativeDatabase,
+  statement: string,
+): Promise<PreparedStatement> {
+  const prepared = await new Promise<NativeStatement>((resolve, reject) => {
+    const preparing: NativeStatement = database.prepare(statement, (error) =>
+      error ? reject(error) : resolve(preparing),
+    );
+  });
+  return {
+    selectAll: promisify(prepared.all.bind(prepared)),
+    finalize: promisify(prepared.finalize.bind(prepared)),
+  };
+}
 
 /** Real SQLCipher on Node. Needs `npm ci --prefix sqlcipher`. */
 export class SqlCipherDriver implements DatabaseDriver {
@@ -33,12 +53,13 @@ export class SqlCipherDriver implements DatabaseDriver {
         error ? reject(error) : resolve(opening),
       );
     });
-    const selectAll = promisify(database.all.bind(database));
+    const { selectRows, finalizeAll } = createStatementCache((statement) =>
+      prepareStatement(database, statement),
+    );
     return {
-      execute: async (statement, parameters = []) => void (await selectAll(statement, parameters)),
-      selectRows: async <Row>(statement: string, parameters: SqlValue[] = []) =>
-        (await selectAll(statement, parameters)) as Row[],
-      close: promisify(database.close.bind(database)),
+      execute: async (statement, parameters) => void (await selectRows(statement, parameters)),
+      selectRows,
+      close: () => finalizeAll().finally(promisify(database.close.bind(database))),
     };
   }
 

@@ -4,10 +4,18 @@ import { databaseDriver } from '../../src/device/databaseDriver';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-const nativeConnection = { execAsync: jest.fn(), runAsync: jest.fn() };
+const nativeStatement = {
+  executeAsync: jest.fn(async () => ({ getAllAsync: async () => [{ id: 7 }] })),
+  finalizeAsync: jest.fn(async () => {}),
+};
+const nativeConnection = {
+  prepareAsync: jest.fn(async () => nativeStatement),
+  closeAsync: jest.fn(),
+};
 let createdFiles: File[];
 
 beforeEach(async () => {
+  jest.clearAllMocks();
   await databaseDriver.deleteFiles();
   jest.mocked(openDatabaseAsync).mockImplementation(async (fileName, _, directoryUri) => {
     new Directory(directoryUri).create({ intermediates: true });
@@ -29,14 +37,24 @@ it('deletes the database with its journals', async () => {
   expect(createdFiles.map((file) => file.exists)).toEqual([false, false, false]);
 });
 
-it('binds the parameters of a statement', async () => {
+it('binds the parameters of a statement and returns its rows', async () => {
   const connection = await databaseDriver.open();
-  await connection.execute('DELETE FROM t WHERE id = ?', [7]);
-  expect(nativeConnection.runAsync).toHaveBeenCalledWith('DELETE FROM t WHERE id = ?', [7]);
+  expect(await connection.selectRows('SELECT id FROM t WHERE id = ?', [7])).toEqual([{ id: 7 }]);
+  expect(nativeStatement.executeAsync).toHaveBeenCalledWith([7]);
 });
 
-it('runs a statement without parameters in one native call', async () => {
+it('prepares a repeated statement once', async () => {
   const connection = await databaseDriver.open();
   await connection.execute('COMMIT');
-  expect(nativeConnection.execAsync).toHaveBeenCalledWith('COMMIT');
+  await connection.execute('COMMIT');
+  expect(nativeConnection.prepareAsync.mock.calls).toEqual([['COMMIT']]);
+  expect(nativeStatement.executeAsync).toHaveBeenCalledTimes(2);
+});
+
+it('closes the connection even when a statement fails to finalize', async () => {
+  const connection = await databaseDriver.open();
+  await connection.execute('COMMIT');
+  nativeStatement.finalizeAsync.mockRejectedValueOnce(new Error('disk I/O error'));
+  await expect(connection.close()).rejects.toThrow('disk I/O error');
+  expect(nativeConnection.closeAsync).toHaveBeenCalledTimes(1);
 });

@@ -1,12 +1,24 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
-import type { DatabaseDriver, SqlValue } from '../services/Database';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createStatementCache, type PreparedStatement } from '../db/statementCache';
+import type { DatabaseDriver } from '../services/Database';
 
 const FILE_NAME = 'dorong.db';
 
 /** Holds only the database and its journals. */
 function getDatabaseDirectory(): Directory {
   return new Directory(Paths.document, 'database');
+}
+
+async function prepareStatement(
+  connection: SQLiteDatabase,
+  statement: string,
+): Promise<PreparedStatement> {
+  const prepared = await connection.prepareAsync(statement);
+  return {
+    selectAll: async (parameters) => (await prepared.executeAsync(parameters)).getAllAsync(),
+    finalize: () => prepared.finalizeAsync(),
+  };
 }
 
 export const databaseDriver: DatabaseDriver = {
@@ -18,15 +30,13 @@ export const databaseDriver: DatabaseDriver = {
       { useNewConnection: true },
       getDatabaseDirectory().uri,
     );
+    const { selectRows, finalizeAll } = createStatementCache((statement) =>
+      prepareStatement(connection, statement),
+    );
     return {
-      async execute(statement, parameters = []) {
-        // execAsync is one native call; runAsync is three.
-        if (parameters.length === 0) await connection.execAsync(statement);
-        else await connection.runAsync(statement, parameters);
-      },
-      selectRows: <Row>(statement: string, parameters: SqlValue[] = []) =>
-        connection.getAllAsync<Row>(statement, parameters),
-      close: () => connection.closeAsync(),
+      execute: async (statement, parameters) => void (await selectRows(statement, parameters)),
+      selectRows,
+      close: () => finalizeAll().finally(() => connection.closeAsync()),
     };
   },
 
