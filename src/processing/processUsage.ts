@@ -8,16 +8,16 @@ import {
   getQueryStartMs,
   type RunConditions,
 } from '../domain/usage/interruptions';
-import { enforceTimeOrder } from '../domain/usage/syntheticEvents';
 import type { SqlConnection } from '../services/Database';
 import type { TrackingServices } from '../services/Services';
 import { applyInterruption } from './applyInterruption';
 import { closeElapsedDays, findDayAt } from './closeDays';
 import { updateOpenDay } from './dayTotals';
+import { readEvents } from './readEvents';
 import { recordTimeline, type ProgressListener } from './recordTimeline';
 
 export interface ProcessingOptions {
-  /** Called after each day of a catch-up. A routine run does not call it. */
+  /** Called after each step of a catch-up. A routine run does not call it. */
   onProgress?: ProgressListener;
   /** Records nothing until onboarding has finished. */
   requiresOnboarding?: boolean;
@@ -36,9 +36,7 @@ async function queryEvents(
   fromMs: number,
   run: RunConditions,
 ): Promise<AndroidEvent[] | null> {
-  if (!run.hasAccess) return [];
-  const events = await services.usageSource.queryEvents(fromMs, run.nowMs);
-  return events && enforceTimeOrder(events);
+  return run.hasAccess ? readEvents(services.usageSource, fromMs, run.nowMs) : [];
 }
 
 /** Imports all that Android holds from `historyStartMs` on. */

@@ -2,7 +2,7 @@ import { loadPriorWindow, saveSamples } from '../db/repositories/sampleRepositor
 import { replaceSessions, replaceUsageEvents } from '../db/repositories/usageRepository';
 import type { TrackedState } from '../domain/appState';
 import { simulateIndexWindows } from '../domain/balance/simulation';
-import { DAY_MS, floorToMinute } from '../domain/calendar/duration';
+import { DAY_MS, floorToMinute, HOUR_MS } from '../domain/calendar/duration';
 import {
   advanceTimeline,
   getCheckpointState,
@@ -10,11 +10,18 @@ import {
 } from '../domain/usage/advanceTimeline';
 import { EventType, type AndroidEvent } from '../domain/usage/androidEvent';
 import type { ClassifyPackage } from '../domain/usage/parseEvents';
-import { addAssumedShutdowns, addGradeChanges } from '../domain/usage/syntheticEvents';
+import {
+  addAssumedShutdowns,
+  addGradeChanges,
+  countEventsThrough,
+} from '../domain/usage/syntheticEvents';
 import type { Tracking } from '../domain/usage/tracking';
 import type { SqlConnection } from '../services/Database';
 import type { TrackingServices } from '../services/Services';
 import { ensureAppGrades } from './gradeApps';
+
+/** The JavaScript thread is blocked while a step's events are parsed. */
+const MAX_EVENTS_PER_STEP = 5000;
 
 /** Receives the finished share, 0 to 1, of a run. */
 export type ProgressListener = (fraction: number) => void;
@@ -56,7 +63,15 @@ async function saveStep(sql: SqlConnection, previous: Tracking, step: TimelineSt
   await saveSamples(sql, simulateIndexWindows(priorWindow, step.minutes));
 }
 
-/** Stores the events, sessions and samples from the checkpoint to `nowMs`, a day at a time. */
+/** A step covers a day, or less when that holds too many events, but always moves the checkpoint. */
+function getStepEndMs(events: readonly AndroidEvent[], checkpointMs: number): number {
+  const startMs = floorToMinute(checkpointMs);
+  const excessEvent = events[countEventsThrough(events, checkpointMs) + MAX_EVENTS_PER_STEP];
+  const limitMs = Math.max(startMs + HOUR_MS, excessEvent?.timestampMs ?? Infinity);
+  return Math.min(startMs + DAY_MS, floorToMinute(limitMs));
+}
+
+/** Stores the events, sessions and samples from the checkpoint to `nowMs`, a step at a time. */
 export async function recordTimeline(
   sql: SqlConnection,
   services: TrackingServices,
@@ -72,7 +87,7 @@ export async function recordTimeline(
 
   let { tracking } = state;
   do {
-    const endMs = Math.min(run.nowMs, floorToMinute(tracking.checkpointMs) + DAY_MS);
+    const endMs = Math.min(run.nowMs, getStepEndMs(events, tracking.checkpointMs));
     const step = advanceTimeline(tracking, events, endMs, classify);
     await saveStep(sql, tracking, step);
     tracking = step.tracking;
