@@ -1,6 +1,10 @@
 import { rebuildAppDaySummaries } from '../db/repositories/appDaySummaryRepository';
 import { deleteOpenDay, saveDaySummary } from '../db/repositories/daySummaryRepository';
-import { rebuildHourSummaries, sumHourSummaries } from '../db/repositories/hourSummaryRepository';
+import {
+  deleteHourSummaries,
+  saveHourSummaries,
+  sumHourSummaries,
+} from '../db/repositories/hourSummaryRepository';
 import type { TrackedState } from '../domain/appState';
 import { getDayEndMs, getHourStartMs, listHourRanges } from '../domain/calendar/dayRanges';
 import type { DaySummary } from '../domain/calendar/daySummary';
@@ -25,7 +29,9 @@ export async function updateOpenDay(
 
   const hoursStartMs = getHourStartMs(openDay, changedFromMs);
   const hourRanges = listHourRanges({ startMs: hoursStartMs, endMs: dataEndMs }, timeZone);
-  await rebuildHourSummaries(sql, date, hoursStartMs, hourRanges);
+  // Only an interruption or the day's close can shorten the day, and both recompute all of it.
+  if (changedFromMs <= startMs) await deleteHourSummaries(sql, date);
+  await saveHourSummaries(sql, date, hourRanges);
   const totals = await sumHourSummaries(sql, openDay);
   if (!totals) {
     await deleteOpenDay(sql, date);

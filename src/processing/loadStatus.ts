@@ -1,7 +1,7 @@
 import { findAppGrades } from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
 import { loadTodayProgress } from '../db/repositories/daySummaryRepository';
-import { findLastValue, listSamples } from '../db/repositories/sampleRepository';
+import { findLastValue, listSampleFigures } from '../db/repositories/sampleRepository';
 import {
   findLongestRestMs,
   listScreenOffEvents,
@@ -56,7 +56,7 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
   const hourStartMs = endMs - HOUR_MS;
 
   // One minute more than the hour, for the value that the hour started from.
-  const samples = await listSamples(sql, { startMs: hourStartMs - MINUTE_MS, endMs });
+  const samples = await listSampleFigures(sql, { startMs: hourStartMs - MINUTE_MS, endMs });
   const balanceIndex =
     samples.at(-1)?.value ??
     (await findLastValue(sql, { startMs: endMs - DAY_MS, endMs })) ??

@@ -5,6 +5,7 @@ import { estimateTextWidthEm } from './fontMetrics';
 export const LINE_HEIGHT_EM = 1.2;
 const MIN_FONT_SIZE = 12;
 const BALANCING_STEP_EM = 0.5;
+const SPACE_WIDTH_EM = estimateTextWidthEm(' ');
 const NO_BREAK_SPACE = '\u00A0';
 
 export interface FittedSentence {
@@ -13,30 +14,41 @@ export interface FittedSentence {
   lines: string[];
 }
 
+interface MeasuredText {
+  markup: string;
+  widthEm: number;
+}
+
 /** An emphasized phrase is one word, and so is a number with its unit. */
-function splitWords(sentence: string): string[] {
+function splitWords(sentence: string): MeasuredText[] {
   return sentence
     .replace(/<em>.*?<\/em>|\d [a-z]/g, (phrase) => phrase.replace(/ /g, NO_BREAK_SPACE))
-    .split(/[ \n]+/);
+    .split(/[ \n]+/)
+    .map((markup) => ({ markup, widthEm: estimateTextWidthEm(stripEmphasis(markup)) }));
 }
 
-function measureEm(markup: string): number {
-  return estimateTextWidthEm(stripEmphasis(markup));
+function joinWords(line: MeasuredText, word: MeasuredText): MeasuredText {
+  return {
+    markup: `${line.markup} ${word.markup}`,
+    widthEm: line.widthEm + SPACE_WIDTH_EM + word.widthEm,
+  };
 }
 
-function wrapWords(words: string[], widthEm: number): string[] {
-  return words.reduce<string[]>((lines, word) => {
-    const extendedLine = `${lines.at(-1)} ${word}`;
-    return lines.length > 0 && measureEm(extendedLine) <= widthEm
-      ? [...lines.slice(0, -1), extendedLine]
-      : [...lines, word];
-  }, []);
+function wrapWords(words: MeasuredText[], widthEm: number): string[] {
+  const lines: MeasuredText[] = [];
+  for (const word of words) {
+    const lastLine = lines.at(-1);
+    const extendedLine = lastLine && joinWords(lastLine, word);
+    if (extendedLine && extendedLine.widthEm <= widthEm) lines[lines.length - 1] = extendedLine;
+    else lines.push(word);
+  }
+  return lines.map(({ markup }) => markup);
 }
 
 /** Wraps at the smallest width that needs no more lines than `widthEm` does. */
-function wrapEvenly(words: string[], widthEm: number): string[] {
+function wrapEvenly(words: MeasuredText[], widthEm: number): string[] {
   const lineCount = wrapWords(words, widthEm).length;
-  let evenWidthEm = measureEm(words.join(' ')) / lineCount - BALANCING_STEP_EM;
+  let evenWidthEm = words.reduce(joinWords).widthEm / lineCount - BALANCING_STEP_EM;
   while (wrapWords(words, evenWidthEm).length > lineCount) evenWidthEm += BALANCING_STEP_EM;
   return wrapWords(words, Math.min(evenWidthEm, widthEm));
 }
@@ -51,7 +63,7 @@ export function fitSentence(
   maxFontSize: number,
 ): FittedSentence {
   const words = splitWords(sentence);
-  const longestWordEm = Math.max(...words.map(measureEm));
+  const longestWordEm = Math.max(...words.map(({ widthEm }) => widthEm));
   const getMaxLineCount = (fontSize: number): number =>
     Math.floor(box.heightDp / (fontSize * LINE_HEIGHT_EM));
   const isFitting = (fontSize: number): boolean =>

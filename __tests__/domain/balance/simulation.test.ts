@@ -22,7 +22,7 @@ function simulateDirectly(rates: number[]) {
   return values;
 }
 
-it('equals a direct simulation of every window', () => {
+it.each([3, 1439, 1440])('equals a direct simulation of %d windows', (windowCount) => {
   const spanArbitrary = fc.tuple(
     fc.constantFrom(-40, -25, -10, 0, 0, 20, 35),
     fc.integer({ min: 50, max: 300 }),
@@ -31,18 +31,16 @@ it('equals a direct simulation of every window', () => {
     fc.property(fc.array(spanArbitrary, { minLength: 60, maxLength: 60 }), (spans) => {
       const rates = spans
         .flatMap(([rate, minuteCount]) => Array(minuteCount).fill(rate))
-        .slice(0, PRIOR_MINUTES + 1440);
+        .slice(0, PRIOR_MINUTES + windowCount);
       const units = rates.map((rate) => rate * HUNDREDTH_UNITS);
       const samples = simulateIndexWindows(
         { deltaUnits: units.slice(0, PRIOR_MINUTES), previousValue: null },
-        units
-          .slice(PRIOR_MINUTES)
-          .map((minuteUnits) => ({
-            minuteMs: 0,
-            units: minuteUnits,
-            cause: 'none',
-            packageId: null,
-          })),
+        units.slice(PRIOR_MINUTES).map((minuteUnits) => ({
+          minuteMs: 0,
+          units: minuteUnits,
+          cause: 'none',
+          packageId: null,
+        })),
       );
       expect(samples.map(({ value }) => value)).toEqual(simulateDirectly(rates));
     }),

@@ -17,7 +17,7 @@ const INSERT_HOURS = `
     SELECT value ->> 'startMs' AS fromMs, value ->> 'endMs' AS toMs, value ->> 'hour' AS hour
     FROM json_each(?2)
   )
-  INSERT INTO hour_summaries
+  INSERT OR REPLACE INTO hour_summaries
     (date, startMs, hour, sampleCount, indexSum, minIndex, screenMs, managedMs, unlocks, checks)
   SELECT ?1, fromMs, hour,
     (SELECT count(*) FROM ${SAMPLES_IN_HOUR}),
@@ -29,15 +29,17 @@ const INSERT_HOURS = `
     (SELECT count(*) FROM sessions WHERE isCheck AND ${ENDS_IN_HOUR})
   FROM hours`;
 
-/** Replaces the hours of `date` from `fromMs` on with the totals of `hourRanges`. */
-export async function rebuildHourSummaries(
+export function deleteHourSummaries(sql: SqlConnection, date: LocalDate): Promise<void> {
+  return sql.execute('DELETE FROM hour_summaries WHERE date = ?', [date]);
+}
+
+/** Stores the totals of `hourRanges`, replacing the hours of `date` that have the same start. */
+export function saveHourSummaries(
   sql: SqlConnection,
   date: LocalDate,
-  fromMs: number,
   hourRanges: readonly HourRange[],
 ): Promise<void> {
-  await sql.execute('DELETE FROM hour_summaries WHERE date = ? AND startMs >= ?', [date, fromMs]);
-  await sql.execute(INSERT_HOURS, [date, JSON.stringify(hourRanges)]);
+  return sql.execute(INSERT_HOURS, [date, JSON.stringify(hourRanges)]);
 }
 
 export interface DayTotals extends Omit<HourSummary, 'date' | 'startMs' | 'hour' | 'minIndex'> {

@@ -25,6 +25,18 @@ export function listSamples(sql: SqlConnection, range: TimeRange): Promise<Index
   );
 }
 
+/** As `listSamples`, without the text columns, which cost the most to read. */
+export function listSampleFigures(
+  sql: SqlConnection,
+  range: TimeRange,
+): Promise<Omit<IndexSample, 'cause' | 'packageId'>[]> {
+  return sql.selectRows(
+    `SELECT minuteMs, value, delta, appliedDelta FROM index_samples
+     WHERE minuteMs >= ? AND minuteMs < ? ORDER BY minuteMs`,
+    [range.startMs, range.endMs],
+  );
+}
+
 /** Returns the value of the newest sample whose minute starts in `range`. */
 export async function findLastValue(sql: SqlConnection, range: TimeRange): Promise<number | null> {
   const [row] = await sql.selectRows<{ value: number }>(
@@ -34,29 +46,39 @@ export async function findLastValue(sql: SqlConnection, range: TimeRange): Promi
   return row?.value ?? null;
 }
 
-/** Returns the window before `minuteMs`, read as one row because each row costs a native call. */
-export async function loadPriorWindow(sql: SqlConnection, minuteMs: number): Promise<PriorWindow> {
-  const windowStartMs = minuteMs - PRIOR_MINUTES * MINUTE_MS;
-  const [row] = await sql.selectRows<{
-    minuteIndexes: string;
-    units: string;
-    previousValue: number | null;
-  }>(
-    `SELECT
-       json_group_array(CAST((minuteMs - ?1) / ${MINUTE_MS} AS INTEGER)) AS minuteIndexes,
-       json_group_array(CAST(round(delta * ${UNITS_PER_POINT}) AS INTEGER)) AS units,
-       (SELECT value FROM index_samples WHERE minuteMs = ?2 - ${MINUTE_MS}) AS previousValue
-     FROM index_samples WHERE minuteMs >= ?1 AND minuteMs < ?2`,
-    [windowStartMs, minuteMs],
-  );
-  const minuteIndexes: number[] = JSON.parse(row?.minuteIndexes ?? '[]');
-  const units: number[] = JSON.parse(row?.units ?? '[]');
+const PRIOR_SAMPLES = 'index_samples WHERE minuteMs >= ?1 AND minuteMs < ?2';
 
+// A complete window needs no minute indexes, which would double the cost of a routine read.
+const SELECT_PRIOR_WINDOW = `
+  SELECT json_group_array(CAST(round(delta * ${UNITS_PER_POINT}) AS INTEGER)) AS units,
+    CASE WHEN count(*) < ${PRIOR_MINUTES} THEN (
+      SELECT json_group_array(CAST((minuteMs - ?1) / ${MINUTE_MS} AS INTEGER)) FROM ${PRIOR_SAMPLES}
+    ) END AS minuteIndexes,
+    (SELECT value FROM index_samples WHERE minuteMs = ?2 - ${MINUTE_MS}) AS previousValue
+  FROM ${PRIOR_SAMPLES}`;
+
+function fillMissingMinutes(units: readonly number[], minuteIndexes: readonly number[]): number[] {
   const deltaUnits = new Array<number>(PRIOR_MINUTES).fill(0);
   minuteIndexes.forEach((minuteIndex, rowIndex) => {
     deltaUnits[minuteIndex] = units[rowIndex] ?? 0;
   });
-  return { deltaUnits, previousValue: row?.previousValue ?? null };
+  return deltaUnits;
+}
+
+/** Returns the window before `minuteMs`, read as one row because each row costs a native call. */
+export async function loadPriorWindow(sql: SqlConnection, minuteMs: number): Promise<PriorWindow> {
+  const [row] = await sql.selectRows<{
+    units: string;
+    minuteIndexes: string | null;
+    previousValue: number | null;
+  }>(SELECT_PRIOR_WINDOW, [minuteMs - PRIOR_MINUTES * MINUTE_MS, minuteMs]);
+  const units: number[] = JSON.parse(row?.units ?? '[]');
+  return {
+    deltaUnits: row?.minuteIndexes
+      ? fillMissingMinutes(units, JSON.parse(row.minuteIndexes))
+      : units,
+    previousValue: row?.previousValue ?? null,
+  };
 }
 
 /** Returns the 24 hours before `endMs` as one row. Steps are aligned, so the points stay the same. */

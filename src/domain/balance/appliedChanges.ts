@@ -7,7 +7,7 @@ export interface AppliedChange extends ActivitySpan {
   change: number;
 }
 
-type AppliedSample = Pick<IndexSample, 'minuteMs' | 'delta' | 'appliedDelta'>;
+export type AppliedSample = Pick<IndexSample, 'minuteMs' | 'delta' | 'appliedDelta'>;
 
 /** Attributes the applied change of `samples`, which are in time order, to `spans`. */
 export function measureAppliedChanges(

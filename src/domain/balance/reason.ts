@@ -1,7 +1,11 @@
 import { HOUR_MS, measureOverlapMs, roundToMinutes } from '../calendar/duration';
-import { measureAppliedChanges, roundChange, type AppliedChange } from './appliedChanges';
+import {
+  measureAppliedChanges,
+  roundChange,
+  type AppliedChange,
+  type AppliedSample,
+} from './appliedChanges';
 import { MIN_BALANCE_INDEX } from './balanceIndex';
-import type { IndexSample } from './indexSample';
 import type { ActivitySpan } from './rates';
 
 /** Why the index moved over the last 60 minutes. `change` is a non-zero integer. */
@@ -17,7 +21,7 @@ export type Reason =
 export interface LastHour {
   nowMs: number;
   /** The samples of the last 60 completed minutes, in time order. */
-  samples: readonly IndexSample[];
+  samples: readonly AppliedSample[];
   /** The spans that overlap those minutes, uncut. */
   spans: readonly ActivitySpan[];
   labelsByPackageId: ReadonlyMap<string, string>;

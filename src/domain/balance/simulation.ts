@@ -54,6 +54,20 @@ function prependMinute(effect: Effect, deltaUnits: number): Effect {
   };
 }
 
+/** Consecutive minutes of one sign meet at most one limit, so they count as one step. */
+function combineMinutes(deltaUnits: readonly number[]): Effect {
+  let effect = NO_EFFECT;
+  let stepUnits = 0;
+  for (const units of deltaUnits) {
+    if (units < 0 !== stepUnits < 0) {
+      effect = appendMinute(effect, stepUnits);
+      stepUnits = 0;
+    }
+    stepUnits += units;
+  }
+  return appendMinute(effect, stepUnits);
+}
+
 /** What precedes the first minute to simulate. */
 export interface PriorWindow {
   /** The deltas of the `PRIOR_MINUTES` minutes before it, oldest first; 0 where there is no data. */
@@ -69,8 +83,10 @@ export function simulateIndexWindows(
 ): IndexSample[] {
   // priorEffects[i] covers the prior minutes that are still in the window of minutes[i].
   const priorEffects: Effect[] = [];
-  let suffixEffect = NO_EFFECT;
-  for (let priorIndex = PRIOR_MINUTES - 1; priorIndex >= 0; priorIndex -= 1) {
+  // The prior minutes from this index on are in every window.
+  const sharedIndex = Math.min(minutes.length, PRIOR_MINUTES);
+  let suffixEffect = combineMinutes(prior.deltaUnits.slice(sharedIndex));
+  for (let priorIndex = sharedIndex - 1; priorIndex >= 0; priorIndex -= 1) {
     suffixEffect = prependMinute(suffixEffect, prior.deltaUnits[priorIndex] ?? 0);
     priorEffects.push(suffixEffect);
   }

@@ -1,6 +1,6 @@
 import type { OpenDay } from '../usage/tracking';
 import { HOUR_MS, type TimeRange } from './duration';
-import { addDays, getDateStartMs, toLocalMoment, type TimeZone } from './localDate';
+import { getDateEndMs, toLocalMoment, type TimeZone } from './localDate';
 
 export interface HourRange extends TimeRange {
   /** The local hour, 0–23. */
@@ -9,7 +9,7 @@ export interface HourRange extends TimeRange {
 
 /** Returns the midnight that ends `day` in the current time zone. */
 export function getDayEndMs(day: OpenDay, timeZone: TimeZone): number {
-  return Math.max(day.startMs, getDateStartMs(addDays(day.date, 1), timeZone));
+  return Math.max(day.startMs, getDateEndMs(day.date, timeZone));
 }
 
 /** Returns the start of the elapsed hour of `day` that holds `instantMs`. */

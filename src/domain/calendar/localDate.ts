@@ -23,9 +23,14 @@ export function toLocalDate(instantMs: number, timeZone: TimeZone): LocalDate {
   return toLocalMoment(instantMs, timeZone).format(DATE_FORMAT);
 }
 
-/** Returns the first instant of `date`, also where daylight saving skips or repeats midnight. */
-export function getDateStartMs(date: LocalDate, timeZone: TimeZone): number {
-  const utcMidnightMs = moment.utc(date).valueOf();
+/** Passes fields, because moment's parser of ISO strings costs several times as much. */
+function toUtcMidnight(date: LocalDate): Moment {
+  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  return moment.utc([year, month - 1, day]);
+}
+
+/** Returns the first instant of a date, also where daylight saving skips or repeats midnight. */
+function findLocalMidnightMs(utcMidnightMs: number, timeZone: TimeZone): number {
   const getOffsetMs = (instantMs: number): number =>
     timeZone.getUtcOffsetMinutes(instantMs) * MINUTE_MS;
   const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
@@ -34,8 +39,17 @@ export function getDateStartMs(date: LocalDate, timeZone: TimeZone): number {
   return Math.min(...candidatesMs);
 }
 
+export function getDateStartMs(date: LocalDate, timeZone: TimeZone): number {
+  return findLocalMidnightMs(toUtcMidnight(date).valueOf(), timeZone);
+}
+
+/** Returns the first instant of the date after `date`. */
+export function getDateEndMs(date: LocalDate, timeZone: TimeZone): number {
+  return findLocalMidnightMs(toUtcMidnight(date).valueOf() + DAY_MS, timeZone);
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return toUtcMidnight(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
 /** Returns `dayCount` consecutive dates from `firstDate`. */
@@ -45,10 +59,10 @@ export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
 
 /** Returns the Monday of the week that holds `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
-  return moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
+  return toUtcMidnight(date).startOf('isoWeek').format(DATE_FORMAT);
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: LocalDate): number {
-  return moment.utc(date).isoWeekday() - 1;
+  return toUtcMidnight(date).isoWeekday() - 1;
 }
