@@ -1,0 +1,90 @@
+import * as fc from 'fast-check';
+import { restoreBackup } from '../../src/backup/importBackup';
+import { decodePayload, encodePayload } from '../../src/backup/payload';
+import { DAY_MS, HOUR_MS } from '../../src/domain/calendar/duration';
+import { syncInstalledApps } from '../../src/processing/gradeApps';
+import { changeAppGrade } from '../../src/processing/userChanges';
+import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
+
+/** Rejects when an import would refuse the phone's data. */
+async function exportContents({ services }: TestPhone) {
+  const nowMs = services.clock.getNowMs();
+  return decodePayload(await services.database.read((sql) => encodePayload(sql, nowMs)));
+}
+
+const ACTIONS = {
+  use: (phone, minutes) => phone.runApp(MANAGED_APP, minutes),
+  rest: (phone, minutes) => phone.rest(minutes),
+  process: (phone) => phone.process(),
+  travel: (phone, timeZoneName) => phone.services.clock.setTimeZone(timeZoneName),
+  setAccess: (phone, hasAccess) => phone.services.permissions.setGranted('usageAccess', hasAccess),
+  regrade: (phone, grade) => changeAppGrade(phone.services, MANAGED_APP, grade),
+  expireLog: ({ services }) => services.usageSource.dropEventsBefore(services.clock.getNowMs()),
+  restore: async (phone) => restoreBackup(phone.services, await exportContents(phone)),
+  async moveClock(phone, deltaMs) {
+    const { clock, usageSource } = phone.services;
+    await phone.process();
+    clock.setWallClock(clock.getNowMs() + deltaMs);
+    usageSource.shiftEvents(deltaMs);
+    await phone.process();
+  },
+};
+
+const createStep = (action: keyof typeof ACTIONS, argument = fc.constant(null)) =>
+  fc.record({ action: fc.constant(action), argument });
+
+const stepArbitrary = fc.oneof(
+  { weight: 3, arbitrary: createStep('use', fc.integer({ min: 1, max: 200 })) },
+  { weight: 3, arbitrary: createStep('rest', fc.integer({ min: 1, max: 1600 })) },
+  { weight: 4, arbitrary: createStep('process') },
+  createStep('travel', fc.constantFrom('Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Kolkata')),
+  createStep('setAccess', fc.boolean()),
+  createStep('regrade', fc.constantFrom('essential', 'neutral', 'managed')),
+  createStep('expireLog'),
+  createStep('restore'),
+  createStep(
+    'moveClock',
+    fc.oneof(
+      fc.integer({ min: -50 * HOUR_MS, max: 50 * HOUR_MS }),
+      fc.constantFrom(365 * DAY_MS, -365 * DAY_MS),
+    ),
+  ),
+);
+
+/** Checks `assertPhone` after each seeded mix of use, travel, gaps, restores and clock changes. */
+function checkSequences(assertPhone: (phone: TestPhone, elapsedMinutes: number) => Promise<void>) {
+  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 25 });
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const phone = await createTestPhone();
+    const startUptimeMs = phone.services.clock.getUptime().elapsedMs;
+    await syncInstalledApps(phone.services);
+    phone.rest(5);
+    await phone.onboard();
+    for (const { action, argument } of steps) await ACTIONS[action](phone, argument);
+    await phone.process();
+    await assertPhone(phone, (phone.services.clock.getUptime().elapsedMs - startUptimeMs) / 60_000);
+  });
+  return fc.assert(property, { seed: 11, numRuns: 20 });
+}
+
+it('always leaves data that can be exported and imported', () =>
+  checkSequences(async (phone) => {
+    await expect(exportContents(phone)).resolves.toMatchObject({ state: await phone.loadState() });
+  }));
+
+it('never stores overlapping sessions', () =>
+  checkSequences(async (phone) => {
+    const sessions = await phone.listSessions();
+    expect(
+      sessions.filter((session, index) => session.startMs < sessions[index - 1]?.endMs),
+    ).toEqual([]);
+  }));
+
+it('never counts more minutes than have elapsed', () =>
+  checkSequences(async (phone, elapsedMinutes) => {
+    const days = await phone.listDays();
+    // A minute in which recording resumes has a sample although only part of it was recorded.
+    const partialMinutes = 25;
+    const sampleCount = days.reduce((sum, day) => sum + day.sampleCount, 0);
+    expect(sampleCount).toBeLessThanOrEqual(elapsedMinutes + partialMinutes);
+  }));
