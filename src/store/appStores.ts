@@ -1,12 +1,12 @@
 import { createContext, useContext } from 'react';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { MINUTE_MS } from '../domain/calendar/duration';
 import type { Flags } from '../services/FlagCache';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { createPermissionsStore, type PermissionsState } from './permissionsStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
+import { startMinuteRefresh } from './startMinuteRefresh';
 import { createStatusStore, type StatusState } from './statusStore';
 import { watchDatabase } from './watchDatabase';
 
@@ -49,7 +49,7 @@ export function startAppStores(services: Services, stores: AppStores): Unsubscri
   const { appLifecycle, flagCache } = services;
   const { settingsStore, statusStore } = stores;
   const { applySettings } = settingsStore.getState();
-  const { load, refresh } = statusStore.getState();
+  const { load } = statusStore.getState();
 
   const subscriptions = [
     statusStore.subscribe(({ status }, previous) => {
@@ -66,18 +66,13 @@ export function startAppStores(services: Services, stores: AppStores): Unsubscri
     appLifecycle.onForegroundChange((isForeground) => {
       if (isForeground) void reloadAppStores(stores);
     }),
+    startMinuteRefresh(services, statusStore),
   ];
-  const refreshTimer = setInterval(() => {
-    if (appLifecycle.isForeground()) void refresh();
-  }, MINUTE_MS);
 
   flagCache.loadFlags().then((flags) => {
     if (flags && !statusStore.getState().status) applySettings(flags);
   }, console.warn);
   void reloadAppStores(stores);
 
-  return () => {
-    clearInterval(refreshTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
