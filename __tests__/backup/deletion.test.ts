@@ -97,7 +97,7 @@ describe('history that Android still holds does not return after a deletion', ()
     expect(await listRecordedApps(await createPhoneAfterDeletion())).toEqual([NEUTRAL_APP]);
   });
 
-  it('after starting over from a corrupt database', async () => {
+  it('after an erasure with an earlier historyStartMs', async () => {
     const phone = await createPhoneAfterDeletion();
     await phone.services.database.erase(0);
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDatabase } from '../../src/db/createDatabase';
+import { loadAppState } from '../../src/db/repositories/appStateRepository';
 import { StorageError } from '../../src/services/StorageError';
 import { createTestPhone } from '../support/createTestPhone';
 import { pressButton, renderApp } from '../support/renderApp';
@@ -75,11 +76,11 @@ describe('after the key is lost', () => {
     const deleteFiles = jest.spyOn(phone.services.driver, 'deleteFiles');
     await renderApp(phone);
     await pressButton('Erase and start over');
-    return deleteFiles;
+    return { phone, deleteFiles };
   }
 
   it('erases nothing without confirmation', async () => {
-    const deleteFiles = await askToErase();
+    const { deleteFiles } = await askToErase();
 
     await pressButton('Cancel');
 
@@ -92,6 +93,27 @@ describe('after the key is lost', () => {
     await pressButton('Erase everything');
 
     expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  });
+
+  it('imports no usage from before the erasure', async () => {
+    const { phone } = await askToErase();
+
+    await pressButton('Erase everything');
+
+    const { clock, database } = phone.services;
+    expect((await database.read(loadAppState)).historyStartMs).toBe(clock.getNowMs());
+  });
+
+  it('clears the flags and the cached files', async () => {
+    const { phone } = await askToErase();
+    const { documents, flagCache } = phone.services;
+    await flagCache.saveFlags({ theme: 'dark', language: 'en', onboarded: true });
+    const deleteCachedDocuments = jest.spyOn(documents, 'deleteCachedDocuments');
+
+    await pressButton('Erase everything');
+
+    expect(await flagCache.loadFlags()).toBeNull();
+    expect(deleteCachedDocuments).toHaveBeenCalledWith(0);
   });
 });
 

@@ -1,21 +1,16 @@
-import { publishStatus } from '../processing/publishStatus';
 import { reloadAppStores, useAppStores } from './appStores';
-import { useServices } from './ServicesContext';
+import { useDeleteAllData } from './useBackup';
 
 interface StorageRecovery {
   retry(): Promise<void>;
-  /** Replaces the unreadable database. The new one imports the history that Android still holds. */
+  /**
+   * Deletes all data. The time of an earlier deletion is lost with the key, so importing any of
+   * Android's log could bring deleted history back.
+   */
   eraseDatabase(): Promise<void>;
 }
 
 export function useStorageRecovery(): StorageRecovery {
-  const services = useServices();
   const stores = useAppStores();
-  return {
-    retry: () => reloadAppStores(stores),
-    async eraseDatabase() {
-      await services.database.erase(0);
-      await publishStatus(services);
-    },
-  };
+  return { retry: () => reloadAppStores(stores), eraseDatabase: useDeleteAllData() };
 }
