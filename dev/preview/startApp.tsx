@@ -6,6 +6,7 @@ import { loadPreviewServices, savePreviewServices } from './loadPreviewServices'
 import { PERMISSION_LABELS, PhoneSimulator } from './PhoneSimulator';
 import type { PreviewOptions } from './previewOptions';
 import { announcePreview } from './previewHandle';
+import { simulateFontScale } from './simulateFontScale';
 
 /** Stands in for Android's permission dialog and settings pages. */
 function answerPrompt(phone: PhoneSimulator, { method, permission }: PermissionPrompt): void {
@@ -17,13 +18,6 @@ function answerPrompt(phone: PhoneSimulator, { method, permission }: PermissionP
   ) {
     phone.setPermission(permission, !isGranted);
   }
-}
-
-/** Zooms each text element except icons. Unlike Android, it ignores `maxFontSizeMultiplier`. */
-function scaleText(textScale: number): void {
-  const style = document.createElement('style');
-  style.textContent = `[dir="auto"]:not([aria-hidden][style*="width"]) { zoom: ${textScale}; }`;
-  document.head.append(style);
 }
 
 /** Mounts the app alone in this window, on the fake device. */
@@ -39,7 +33,7 @@ export async function startApp(options: PreviewOptions): Promise<void> {
     if (!phone.isBusy) void save();
   });
   services.permissions.promptEmitter.subscribe((prompt) => answerPrompt(phone, prompt));
-  if (options.textScale) scaleText(options.textScale);
+  if (options.textScale) simulateFontScale(options.textScale);
 
   registerRootComponent(() => <App services={services} />);
   announcePreview({ phone, save });
