@@ -42,12 +42,20 @@ describe('buildScenario', () => {
     return device.database;
   }
 
-  it('gives five-weeks one missed day and two shielded days', async () => {
+  it('gives five-weeks two missed days and three shielded days', async () => {
     const database = await buildDatabase('five-weeks');
     const days = await database.read((sql) => listClosedDays(sql, '2026-02-13'));
 
     const otherStatuses = days.map((day) => day.status).filter((status) => status !== 'met');
-    expect(otherStatuses).toEqual(['missed', 'shielded', 'shielded']);
+    expect(otherStatuses).toEqual(['missed', 'missed', 'shielded', 'shielded', 'shielded']);
+  });
+
+  it('gives five-weeks daily averages that differ by at least 25 points', async () => {
+    const database = await buildDatabase('five-weeks');
+    const days = await database.read((sql) => listClosedDays(sql, '2026-02-13'));
+
+    const averages = days.map((day) => day.avgIndex);
+    expect(Math.max(...averages) - Math.min(...averages)).toBeGreaterThanOrEqual(25);
   });
 
   it.each([

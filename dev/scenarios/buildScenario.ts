@@ -12,6 +12,7 @@ import type { DatabaseDriver } from '../../src/services/Database';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { EventRecorder, LAUNCHER_PACKAGE_ID, UNLOCK_DURATION_MS } from './EventRecorder';
 import { generateUsageEvents } from './generateUsageEvents';
+import { createOwnApp } from './sampleApps';
 import type { Scenario, Step } from './scenarios';
 
 type Device = FakeServices<DatabaseDriver>;
@@ -101,7 +102,7 @@ export async function buildScenario(
   nowMs: number,
   theme: ThemePreference = 'system',
 ): Promise<void> {
-  device.appCatalog.apps = scenario.apps;
+  device.appCatalog.apps = [...scenario.apps, createOwnApp(device.deviceInfo.applicationId)];
   device.appCatalog.launcherPackageIds = [LAUNCHER_PACKAGE_ID];
   fillEventLog(device, scenario, nowMs);
 

@@ -15,6 +15,8 @@ import { groupPackageIdsByGrade } from './sampleApps';
 export interface DayProfile {
   unlockCount: number;
   minutesByGrade: Record<Grade, number>;
+  /** Further pickups. One that starts during another follows it. */
+  longSessions?: { startHour: number; grade: Grade; minutes: number }[];
 }
 
 export interface UsageOptions {
@@ -83,7 +85,12 @@ function planPickups(
       ...weights.map((weight) => createPickup(7, 23, ((totalMs - eveningMs) * weight) / weightSum)),
     ];
   });
-  return pickups.sort((first, second) => first.startMs - second.startMs);
+  const longPickups = (profile.longSessions ?? []).map(({ startHour, grade, minutes }) => ({
+    startMs: dayStartMs + Math.round(startHour * HOUR_MS),
+    packageId: random.pickItem(packageIdsByGrade[grade]),
+    durationMs: Math.round(minutes * MINUTE_MS),
+  }));
+  return [...pickups, ...longPickups].sort((first, second) => first.startMs - second.startMs);
 }
 
 /** Returns the raw Android events of `dayCount` days. They end with the screen off. */

@@ -56,6 +56,10 @@ function createApp(packageId: string, label: string, koreanLabel: string, color:
   return { packageId, label, koreanLabel, iconUri, category: UNDEFINED_CATEGORY };
 }
 
+export function createOwnApp(applicationId: string): FakeApp {
+  return createApp(applicationId, 'Dorong', '도롱', '#0F6167');
+}
+
 export const LONG_NAME_APP: FakeApp = {
   ...createApp(
     PackageId.LONG_NAME,

@@ -1,6 +1,7 @@
 import type { DatabaseDriver } from '../../src/services/Database';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeApp } from '../fakes/FakeAppCatalog';
+import { createFiveWeekProfiles, createProfile } from './dayProfiles';
 import type { DayProfile } from './generateUsageEvents';
 import { createSampleApps, LONG_NAME_APP, PackageId } from './sampleApps';
 
@@ -28,23 +29,13 @@ export interface Scenario {
 
 const { YOUTUBE, TIKTOK, INSTAGRAM, CHROME, WHATSAPP, MAPS, LONG_NAME } = PackageId;
 
-function createProfile(unlockCount: number, neutral: number, managed: number): DayProfile {
-  return { unlockCount, minutesByGrade: { essential: 30, neutral, managed } };
-}
-
 const FIVE_WEEKS: Scenario = {
   label: 'Five weeks',
   timeOfDay: '16:20',
   apps: createSampleApps(),
   historyHours: 37 * 24,
   onboardedHoursAgo: 35 * 24,
-  profilesByDaysAgo: {
-    // The first of these comes before any shield and is missed; shields cover the other two.
-    31: createProfile(66, 120, 190),
-    17: createProfile(96, 170, 90),
-    3: createProfile(61, 110, 175),
-    0: createProfile(62, 70, 10),
-  },
+  profilesByDaysAgo: createFiveWeekProfiles(),
   accessGap: { fromHoursAgo: 10 * 24 + 6, toHoursAgo: 10 * 24 },
   lastSteps: [
     [MAPS, 14],
