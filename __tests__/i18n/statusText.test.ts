@@ -21,7 +21,19 @@ describe('formatReason', () => {
   });
 
   it('says "in a row" only for one session', () => {
-    expect(formatReason({ ...use, isContinuous: false }, 'en')).toBe('Clips 48 min in total: −14');
+    expect(formatReason({ ...use, isContinuous: false }, 'en')).toBe('Clips 48 min this hour: −14');
+  });
+
+  it('says that the change of a longer session covers only the hour', () => {
+    expect(formatReason({ ...use, minutes: 125, change: -24 }, 'en')).toBe(
+      'Clips 125 min in a row: −24 this hour',
+    );
+  });
+
+  it('does not name a short rest as the longest of the day', () => {
+    expect(formatReason({ kind: 'fullyRested', longestRestMin: 2 }, 'en')).toBe(
+      'You are fully rested.',
+    );
   });
 
   it('gives the longest rest at 99', () => {
@@ -46,11 +58,17 @@ describe('formatRecovery', () => {
   const recovery = { minutes: 35, targetIndex: 60 };
 
   it.each([
-    [{ recovery, hourChange: -3 }, 'Screen off ~35 min → back to 60'],
-    [{ recovery, hourChange: 3 }, 'Screen off ~35 min → up to 60'],
-    [{ recovery: null, hourChange: 0 }, 'Already above target'],
-  ])('formats %j', (reading, expected) => {
-    expect(formatRecovery(reading, 'en')).toBe(expected);
+    ['a fall from the target', -10, 40, 'back to 60'],
+    ['a fall on a day that began at the target', -3, 60, 'back to 60'],
+    ['a fall from below the target', -3, 55, 'up to 60'],
+    ['a rise', 3, 99, 'up to 60'],
+  ])('words the target after %s', (_, hourChange, startIndex, expected) => {
+    const reading = { recovery, balanceIndex: 50, hourChange, today: { startIndex } };
+    expect(formatRecovery(reading, 'en')).toBe(`Screen off ~35 min → ${expected}`);
+  });
+
+  it('needs no rest at 99', () => {
+    expect(formatRecovery({ recovery: null }, 'en')).toBe('Already above target');
   });
 });
 

@@ -74,6 +74,54 @@ it("gives today's longest rest at 99", async () => {
   expect(recovery).toBeNull();
 });
 
+it("counts today's longest rest from midnight", async () => {
+  const { reason } = await readAfter((phone) => phone.rest(22 * 60));
+
+  expect(reason).toEqual({ kind: 'fullyRested', longestRestMin: 7 * 60 });
+});
+
+it.each([100, 101, 102, 103, 104])(
+  "gives the hour's change for its only cause, a rest after %i minutes of use",
+  async (useMinutes) => {
+    const { reason, hourChange } = await readAfter((phone) => {
+      phone.runApp(MANAGED_APP, useMinutes);
+      phone.rest(60);
+    });
+
+    expect(reason).toMatchObject({ kind: 'rest', change: hourChange });
+  },
+);
+
+it('is steady exactly while a short session leaves the index unchanged', async () => {
+  const phone = await createTestPhone();
+  phone.runApp(MANAGED_APP, 1);
+  phone.runApp(ESSENTIAL_APP, 61);
+  phone.resumeApp(NEUTRAL_APP);
+
+  for (let minuteCount = 1; minuteCount <= 15; minuteCount += 1) {
+    phone.advanceMinutes(1);
+    await phone.process();
+    const { reason, hourChange } = await phone.loadReading();
+    expect(reason).toMatchObject(hourChange === 0 ? { kind: 'steady' } : { change: hourChange });
+  }
+});
+
+it('explains a rise that comes from use leaving the window', async () => {
+  const { reason, hourChange } = await readAfter((phone) => {
+    phone.runApp(MANAGED_APP, 30);
+    phone.runApp(ESSENTIAL_APP, 24 * 60);
+  });
+
+  expect(hourChange).toBe(9);
+  expect(reason).toEqual({ kind: 'windowShift', change: 9 });
+});
+
+it('claims no steadiness before the first completed minute', async () => {
+  const { reason } = await readAfter((phone) => phone.turnScreenOn());
+
+  expect(reason).toEqual({ kind: 'noData' });
+});
+
 it('gives no figure at 1', async () => {
   const { reason } = await readAfter((phone) => phone.runApp(MANAGED_APP, 300));
 

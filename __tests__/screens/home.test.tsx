@@ -21,7 +21,7 @@ it('shows the index, its change, the reason and the recovery estimate', async ()
 
   expect(getRing(71)).toHaveAccessibleName('Index 71, Balanced, −9 in the last hour');
   expect(screen.getByText('TikTok 30 min in a row: −9')).toBeOnTheScreen();
-  expect(screen.getByText('Screen off ~42 min → back to 81')).toBeOnTheScreen();
+  expect(screen.getByText('Screen off ~42 min → up to 81')).toBeOnTheScreen();
 });
 
 it('says how much data the index has during the first day', async () => {

@@ -61,6 +61,7 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
     samples.at(-1)?.value ??
     (await findLastValue(sql, { startMs: endMs - DAY_MS, endMs })) ??
     INITIAL_BALANCE_INDEX;
+  const hourChange = balanceIndex - (samples[0]?.value ?? balanceIndex);
 
   const sessions = await listSessions(sql, { startMs: hourStartMs, endMs: nowMs });
   const screenOffEvents = await listScreenOffEvents(sql, { startMs: hourStartMs, endMs: nowMs });
@@ -69,9 +70,10 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
 
   return {
     balanceIndex,
-    hourChange: balanceIndex - (samples[0]?.value ?? balanceIndex),
+    hourChange,
     reason: await loadReason(sql, openDay, balanceIndex, {
       nowMs,
+      hourChange,
       samples: samples.filter(({ minuteMs }) => minuteMs >= hourStartMs),
       spans: listActivitySpans(sessions, screenOffEvents),
     }),

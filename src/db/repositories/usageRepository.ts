@@ -54,8 +54,8 @@ export function listScreenOffEvents(sql: SqlConnection, range: TimeRange): Promi
 /** Returns the whole length of the longest screen-off span that overlaps `range`, or 0. */
 export async function findLongestRestMs(sql: SqlConnection, range: TimeRange): Promise<number> {
   const [row] = await sql.selectRows<{ durationMs: number | null }>(
-    `SELECT max(endMs - startMs) AS durationMs FROM usage_events
-     WHERE kind = 'screenOff' AND endMs > ? AND startMs < ?`,
+    `SELECT max(endMs - max(startMs, ?1)) AS durationMs FROM usage_events
+     WHERE kind = 'screenOff' AND endMs > ?1 AND startMs < ?2`,
     [range.startMs, range.endMs],
   );
   return row?.durationMs ?? 0;

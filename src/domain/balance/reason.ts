@@ -12,20 +12,29 @@ import type { ActivitySpan } from './rates';
 export type Reason =
   | { kind: 'use'; appLabel: string; minutes: number; isContinuous: boolean; change: number }
   | { kind: 'rest'; minutes: number; isContinuous: boolean; change: number }
-  /** The index is 99. `longestRestMin` is 0 when no rest has ended or is running today. */
+  /** The index is 99. `longestRestMin` counts only the time since midnight. */
   | { kind: 'fullyRested'; longestRestMin: number }
-  /** The index is 1 during use. */
+  /** The index is 1 during or after use. */
   | { kind: 'atMinimum'; appLabel: string }
+  /** The index moved only because minutes left the 24-hour window. */
+  | { kind: 'windowShift'; change: number }
+  /** No minute of the last hour has a sample. */
+  | { kind: 'noData' }
   | { kind: 'steady' };
 
 export interface LastHour {
   nowMs: number;
+  /** The change of the displayed index over these minutes. */
+  hourChange: number;
   /** The samples of the last 60 completed minutes, in time order. */
   samples: readonly AppliedSample[];
   /** The spans that overlap those minutes, uncut. */
   spans: readonly ActivitySpan[];
   labelsByPackageId: ReadonlyMap<string, string>;
 }
+
+/** The rounding of two index values and of a change puts the figures less than this far apart. */
+const ROUNDING_TOLERANCE = 2;
 
 /** One app's sessions, or all rest when `packageId` is null. */
 interface Contributor {
@@ -48,7 +57,7 @@ function summarizeContributor(spans: readonly AppliedChange[], hour: LastHour): 
   return {
     packageId: spans[0]?.packageId ?? null,
     change: spans.reduce((sum, span) => sum + span.change, 0),
-    minutes: roundToMinutes(durationMs),
+    minutes: Math.max(1, roundToMinutes(durationMs)),
     isContinuous,
     hasDominantSession: spans.some(
       (span) =>
@@ -67,8 +76,42 @@ function listContributors(hour: LastHour): Contributor[] {
   return [...spansByPackageId.values()].map((spans) => summarizeContributor(spans, hour));
 }
 
+/** True when `change` and `hourChange` do not point in opposite directions and differ by rounding. */
+function matchesHourChange(change: number, hourChange: number): boolean {
+  return change * hourChange >= 0 && Math.abs(change - hourChange) < ROUNDING_TOLERANCE;
+}
+
+function selectContributor(
+  contributors: readonly Contributor[],
+  hourChange: number,
+): Contributor | undefined {
+  const ranked = [...contributors].sort(
+    (first, second) => Math.abs(second.change) - Math.abs(first.change),
+  );
+  const candidates = ranked.filter(({ change }) => roundChange(change) !== 0);
+  return (
+    candidates.find(({ hasDominantSession }) => hasDominantSession) ??
+    candidates[0] ??
+    // Less than half a point can still move the rounded index.
+    ranked.find(({ change }) => change !== 0 && matchesHourChange(change, hourChange))
+  );
+}
+
+/** Home shows this figure under `hourChange`, so the two are equal when there is one cause. */
+function getDisplayedChange(
+  { change }: Contributor,
+  contributors: readonly Contributor[],
+  hourChange: number,
+): number {
+  const totalChange = contributors.reduce((sum, contributor) => sum + contributor.change, 0);
+  const isOnlyCause = roundChange(totalChange - change) === 0;
+  if (isOnlyCause && matchesHourChange(change, hourChange)) return hourChange;
+  return roundChange(change) || Math.sign(hourChange);
+}
+
 /** Explains a `balanceIndex` under 99. */
 export function explainLastHour(balanceIndex: number, hour: LastHour): Reason {
+  if (hour.samples.length === 0) return { kind: 'noData' };
   const getLabel = (packageId: string): string =>
     hour.labelsByPackageId.get(packageId) ?? packageId;
   const contributors = listContributors(hour);
@@ -81,14 +124,14 @@ export function explainLastHour(balanceIndex: number, hour: LastHour): Reason {
       return { kind: 'atMinimum', appLabel: getLabel(mostUsedApp.packageId) };
   }
 
-  const candidates = contributors
-    .filter(({ change }) => roundChange(change) !== 0)
-    .sort((first, second) => Math.abs(second.change) - Math.abs(first.change));
-  const winner = candidates.find(({ hasDominantSession }) => hasDominantSession) ?? candidates[0];
-  if (!winner) return { kind: 'steady' };
+  const { hourChange } = hour;
+  const winner = selectContributor(contributors, hourChange);
+  const change = winner ? getDisplayedChange(winner, contributors, hourChange) : hourChange;
+  if (change === 0) return { kind: 'steady' };
+  if (!winner) return { kind: 'windowShift', change };
 
   const { packageId, minutes, isContinuous } = winner;
-  const figures = { minutes, isContinuous, change: roundChange(winner.change) };
+  const figures = { minutes, isContinuous, change };
   return packageId === null
     ? { kind: 'rest', ...figures }
     : { kind: 'use', appLabel: getLabel(packageId), ...figures };
