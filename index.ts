@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import { App } from './App';
 import { SERVICE_TASK_KEY } from './modules/status-service';
 import { createDeviceServices } from './src/device/createDeviceServices';
 import { registerBackgroundTask } from './src/device/registerBackgroundTask';
@@ -18,4 +17,9 @@ const services = createDeviceServices();
 registerBackgroundTask(() => handleBackgroundTask(services));
 AppRegistry.registerHeadlessTask(SERVICE_TASK_KEY, () => () => handleServiceTask(services));
 registerWidgetTaskHandler((props) => handleWidgetTask(services, props));
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => {
+  // Loaded at the first render, so that a process started for a task evaluates none of the UI.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { App }: typeof import('./App') = require('./App');
+  return createElement(App, { services });
+});

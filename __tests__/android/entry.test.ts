@@ -1,11 +1,15 @@
+import { render, screen } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { SERVICE_TASK_KEY } from '../../modules/status-service';
 import * as taskHandlers from '../../src/processing/taskHandlers';
 
 const mockServices = { name: 'device services' };
 
-jest.mock('../../App', () => ({ App: () => null }));
+const mockLoadApp = jest.fn(() => ({ App: 'App' }));
+
+jest.mock('../../App', () => mockLoadApp());
 jest.mock('../../modules/status-service', () => ({ SERVICE_TASK_KEY: 'service-task' }));
 jest.mock('../../src/device/createDeviceServices', () => ({
   createDeviceServices: () => mockServices,
@@ -18,6 +22,7 @@ jest.mock('expo-background-task', () => ({
 }));
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
 function runHeadlessTask(taskKey, data) {
   const [, getTask] = registerHeadlessTask.mock.calls.find(([key]) => key === taskKey);
@@ -44,4 +49,11 @@ it("handles the widget's task with the device services", async () => {
     mockServices,
     expect.objectContaining({ widgetAction: 'WIDGET_RESIZED' }),
   );
+});
+
+it('loads the UI only when Android renders it', () => {
+  expect(mockLoadApp).not.toHaveBeenCalled();
+  const [, getRootComponent] = registerComponent.mock.lastCall;
+  render(createElement(getRootComponent()));
+  expect(screen.UNSAFE_getByType('App').props.services).toBe(mockServices);
 });

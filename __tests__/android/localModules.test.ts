@@ -81,3 +81,11 @@ it('starts the headless task under the key that index.ts registers', () => {
   const [, taskKey] = source.match(/TASK_KEY = "(\w+)"/);
   expect(readText('modules/status-service/index.ts')).toContain(`SERVICE_TASK_KEY = '${taskKey}'`);
 });
+
+it('gives the service no means to wake a sleeping phone', () => {
+  const directory = 'modules/status-service/android/src/main/java/expo/modules/statusservice';
+  const sources = fs
+    .readdirSync(path.join(PROJECT_ROOT, directory))
+    .map((fileName) => readText(directory, fileName));
+  expect(sources.join()).not.toMatch(/AlarmManager|JobScheduler|WorkManager|WakeLock/);
+});
