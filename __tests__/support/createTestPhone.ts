@@ -4,7 +4,8 @@ import { SqlJsDriver } from '../../dev/fakes/SqlJsDriver';
 import { loadAppState } from '../../src/db/repositories/appStateRepository';
 import { listDaySummaries } from '../../src/db/repositories/daySummaryRepository';
 import { listSamples } from '../../src/db/repositories/sampleRepository';
-import { listSessions } from '../../src/db/repositories/usageRepository';
+import { selectEntities } from '../../src/db/table';
+import { TABLES } from '../../src/db/tables';
 import { MINUTE_MS } from '../../src/domain/calendar/duration';
 import { DEFAULT_GOALS, type GoalValues } from '../../src/domain/goals/goals';
 import { EventType } from '../../src/domain/usage/androidEvent';
@@ -94,7 +95,8 @@ export async function createTestPhone({
     loadStatus: () => database.read(loadStatus),
     loadReading: async () => (await phone.loadStatus()).reading!,
     listDays: () => database.read((sql) => listDaySummaries(sql, '0000-01-01', '9999-12-31')),
-    listSessions: () => database.read((sql) => listSessions(sql, ALL_TIME)),
+    listSessions: () =>
+      database.read((sql) => selectEntities(sql, TABLES.sessions, 'ORDER BY endMs')),
     listSamples: () => database.read((sql) => listSamples(sql, ALL_TIME)),
   };
   return phone;

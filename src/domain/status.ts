@@ -1,10 +1,10 @@
+import type { ActivitySpan } from './balance/rates';
 import type { Reason } from './balance/reason';
 import type { Recovery } from './balance/recovery';
 import type { DaySummary } from './calendar/daySummary';
 import type { Goals } from './goals/goals';
 import type { Settings } from './settings/settings';
 import type { Streak } from './streak/streak';
-import type { Session } from './usage/usageRecords';
 
 export type TodayTotals = Pick<
   DaySummary,
@@ -21,8 +21,8 @@ export interface Reading {
   /** Whole hours of data while there are fewer than 24; otherwise null. */
   buildingHours: number | null;
   today: TodayTotals;
-  /** The session in the foreground at `lastProcessedAtMs`. */
-  runningSession: Session | null;
+  /** The session or screen-off span that is running at `lastProcessedAtMs`. */
+  runningSpan: ActivitySpan | null;
 }
 
 /** What Home, the notification and the widget show, as of the last run. */

@@ -1,19 +1,13 @@
-import { findAppGrades } from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
 import { loadTodayProgress } from '../db/repositories/daySummaryRepository';
 import { findLastValue, listSampleFigures } from '../db/repositories/sampleRepository';
-import {
-  findLongestRestMs,
-  listScreenOffEvents,
-  listSessions,
-} from '../db/repositories/usageRepository';
+import { findLongestRestMs, loadActivity } from '../db/repositories/usageRepository';
 import type { AppState } from '../domain/appState';
 import {
   INITIAL_BALANCE_INDEX,
   MAX_BALANCE_INDEX,
   WINDOW_MINUTES,
 } from '../domain/balance/balanceIndex';
-import { listActivitySpans } from '../domain/balance/rates';
 import { explainLastHour, type LastHour, type Reason } from '../domain/balance/reason';
 import { estimateRecovery } from '../domain/balance/recovery';
 import {
@@ -32,16 +26,13 @@ async function loadReason(
   sql: SqlConnection,
   openDay: OpenDay,
   balanceIndex: number,
-  hour: Omit<LastHour, 'labelsByPackageId'>,
+  hour: LastHour,
 ): Promise<Reason> {
   if (balanceIndex === MAX_BALANCE_INDEX) {
     const restMs = await findLongestRestMs(sql, { startMs: openDay.startMs, endMs: hour.nowMs });
     return { kind: 'fullyRested', longestRestMin: roundToMinutes(restMs) };
   }
-  const packageIds = new Set(hour.spans.flatMap(({ packageId }) => packageId ?? []));
-  const apps = await findAppGrades(sql, [...packageIds]);
-  const labelsByPackageId = new Map(apps.map(({ packageId, label }) => [packageId, label]));
-  return explainLastHour(balanceIndex, { ...hour, labelsByPackageId });
+  return explainLastHour(balanceIndex, hour);
 }
 
 /** Before the day's first completed minute, the current index is the one it started with. */
@@ -63,9 +54,9 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
     INITIAL_BALANCE_INDEX;
   const hourChange = balanceIndex - (samples[0]?.value ?? balanceIndex);
 
-  const sessions = await listSessions(sql, { startMs: hourStartMs, endMs: nowMs });
-  const screenOffEvents = await listScreenOffEvents(sql, { startMs: hourStartMs, endMs: nowMs });
-  const runningRest = screenOffEvents.find((event) => event.endMs === nowMs);
+  const activity = await loadActivity(sql, { startMs: hourStartMs, endMs: nowMs });
+  const runningSpan = activity.spans.find((span) => span.endMs === nowMs) ?? null;
+  const restedMs = runningSpan?.activity === 'rest' ? nowMs - runningSpan.startMs : 0;
   const { totals, recentSampleCount: dataMinutes } = await loadTodayProgress(sql, openDay.date);
 
   return {
@@ -75,13 +66,13 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
       nowMs,
       hourChange,
       samples: samples.filter(({ minuteMs }) => minuteMs >= hourStartMs),
-      spans: listActivitySpans(sessions, screenOffEvents),
+      ...activity,
     }),
-    recovery: estimateRecovery(balanceIndex, goals.floor, nowMs - (runningRest?.startMs ?? nowMs)),
+    recovery: estimateRecovery(balanceIndex, goals.floor, restedMs),
     buildingHours:
       dataMinutes < WINDOW_MINUTES ? Math.floor((dataMinutes * MINUTE_MS) / HOUR_MS) : null,
     today: totals ?? createEmptyTotals(openDay, balanceIndex),
-    runningSession: sessions.find((session) => session.endMs === nowMs) ?? null,
+    runningSpan,
   };
 }
 

@@ -14,6 +14,7 @@ import {
   addAssumedShutdowns,
   addGradeChanges,
   countEventsThrough,
+  sliceEvents,
 } from '../domain/usage/syntheticEvents';
 import type { Tracking } from '../domain/usage/tracking';
 import type { SqlConnection } from '../services/Database';
@@ -26,16 +27,16 @@ const MAX_EVENTS_PER_STEP = 5000;
 /** Receives the finished share, 0 to 1, of a run. */
 export type ProgressListener = (fraction: number) => void;
 
-/** Returns a classifier for every package that can reach the foreground after the checkpoint. */
+/** Returns a classifier for every package that can be in the foreground from the checkpoint to `endMs`. */
 async function loadClassifier(
   sql: SqlConnection,
   services: TrackingServices,
   { settings, tracking }: TrackedState,
   events: readonly AndroidEvent[],
+  endMs: number,
 ): Promise<ClassifyPackage> {
-  const resumeEvents = events.filter(
-    ({ eventType, timestampMs }) =>
-      eventType === EventType.ACTIVITY_RESUMED && timestampMs > tracking.checkpointMs,
+  const resumeEvents = sliceEvents(events, tracking.checkpointMs, endMs).filter(
+    ({ eventType }) => eventType === EventType.ACTIVITY_RESUMED,
   );
   const activities = [...getCheckpointState(tracking, events).stack, ...resumeEvents];
   const packageIds = [...new Set(activities.map(({ packageId }) => packageId))];
@@ -83,11 +84,11 @@ export async function recordTimeline(
     addAssumedShutdowns(run.events, [startMs + 1, lastProcessedAtMs]),
     gradeChanges,
   );
-  const classify = await loadClassifier(sql, services, state, events);
 
   let { tracking } = state;
   do {
     const endMs = Math.min(run.nowMs, getStepEndMs(events, tracking.checkpointMs));
+    const classify = await loadClassifier(sql, services, { ...state, tracking }, events, endMs);
     const step = advanceTimeline(tracking, events, endMs, classify);
     await saveStep(sql, tracking, step);
     tracking = step.tracking;

@@ -1,9 +1,7 @@
-import { findAppGrades } from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
 import { listGaps } from '../db/repositories/gapRepository';
 import { listSamples } from '../db/repositories/sampleRepository';
-import { listScreenOffEvents, listSessions } from '../db/repositories/usageRepository';
-import { listActivitySpans } from '../domain/balance/rates';
+import { loadActivity } from '../db/repositories/usageRepository';
 import { DAY_MS, floorToMinute } from '../domain/calendar/duration';
 import type { IndexTimeline } from '../domain/statistics/indexTimeline';
 import type { SqlConnection } from '../services/Database';
@@ -23,12 +21,10 @@ export async function loadIndexDetail(sql: SqlConnection): Promise<IndexDetail |
   const samples = await listSamples(sql, range);
   if (samples.length === 0) return null;
 
-  const sessions = await listSessions(sql, range);
-  const spans = listActivitySpans(sessions, await listScreenOffEvents(sql, range));
-  const apps = await findAppGrades(sql, [...new Set(sessions.map(({ packageId }) => packageId))]);
+  const { spans, labelsByPackageId } = await loadActivity(sql, range);
   return {
     timeline: { range, samples, spans, gaps: await listGaps(sql, range) },
-    labelsByPackageId: new Map(apps.map(({ packageId, label }) => [packageId, label])),
+    labelsByPackageId,
     floor: goals.floor,
   };
 }

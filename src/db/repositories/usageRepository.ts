@@ -1,7 +1,8 @@
+import type { ActivitySpan } from '../../domain/balance/rates';
 import type { TimeRange } from '../../domain/calendar/duration';
 import type { Session, UsageEvent } from '../../domain/usage/usageRecords';
 import type { SqlConnection } from '../../services/Database';
-import { saveEntities, selectEntities } from '../table';
+import { saveEntities } from '../table';
 import { TABLES } from '../tables';
 import { buildSessionOverlap } from './sessionOverlap';
 
@@ -31,24 +32,28 @@ export async function replaceSessions(
   await saveEntities(sql, TABLES.sessions, sessions);
 }
 
-/** Returns the sessions that overlap `range`, uncut and in time order. */
-export function listSessions(sql: SqlConnection, range: TimeRange): Promise<Session[]> {
-  return selectEntities(
-    sql,
-    TABLES.sessions,
-    `WHERE ${buildSessionOverlap('?1', '?2')} ORDER BY endMs`,
-    [range.startMs, range.endMs],
-  );
+export interface Activity {
+  /** The sessions and screen-off spans that overlap the range, uncut and in time order. */
+  spans: ActivitySpan[];
+  labelsByPackageId: ReadonlyMap<string, string>;
 }
 
-/** Returns the screen-off spans that overlap `range`, uncut and in time order. */
-export function listScreenOffEvents(sql: SqlConnection, range: TimeRange): Promise<UsageEvent[]> {
-  return selectEntities(
-    sql,
-    TABLES.usageEvents,
-    `WHERE kind = 'screenOff' AND endMs > ? AND startMs < ? ORDER BY endMs`,
+/** One statement, because the service reads this every minute. */
+export async function loadActivity(sql: SqlConnection, range: TimeRange): Promise<Activity> {
+  const rows = await sql.selectRows<ActivitySpan & { label: string | null }>(
+    `SELECT startMs, endMs, sessions.grade AS activity, packageId, label
+     FROM sessions LEFT JOIN app_grades USING (packageId) WHERE ${buildSessionOverlap('?1', '?2')}
+     UNION ALL
+     SELECT startMs, endMs, 'rest', NULL, NULL
+     FROM usage_events WHERE kind = 'screenOff' AND endMs > ?1 AND startMs < ?2
+     ORDER BY endMs`,
     [range.startMs, range.endMs],
   );
+  const labelsByPackageId = new Map<string, string>();
+  for (const { packageId, label } of rows) {
+    if (packageId !== null && label !== null) labelsByPackageId.set(packageId, label);
+  }
+  return { spans: rows, labelsByPackageId };
 }
 
 /** Returns the whole length of the longest screen-off span that overlaps `range`, or 0. */

@@ -1,7 +1,7 @@
 import type { AppState } from '../appState';
+import type { ActivitySpan } from '../balance/rates';
 import { MINUTE_MS, SECOND_MS } from '../calendar/duration';
 import type { Status } from '../status';
-import type { Session } from '../usage/usageRecords';
 
 const REPEAT_INTERVAL_MS = 15 * MINUTE_MS;
 /** The service runs each minute, so a run that finds an older due time is a catch-up. */
@@ -23,9 +23,9 @@ export interface GlowPlan {
 }
 
 /** Returns the managed session that is in the foreground at `nowMs`. */
-export function findManagedSession({ reading }: Status, nowMs: number): Session | null {
-  const session = reading?.runningSession;
-  if (session?.grade !== 'managed') return null;
+export function findManagedSession({ reading }: Status, nowMs: number): ActivitySpan | null {
+  const session = reading?.runningSpan;
+  if (session?.activity !== 'managed') return null;
   return Math.abs(nowMs - session.endMs) <= MAX_STATUS_AGE_MS ? session : null;
 }
 

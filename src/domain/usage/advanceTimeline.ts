@@ -10,7 +10,7 @@ import {
   type UsageRecords,
 } from './parseEvents';
 import type { ParserState } from './parserState';
-import { countEventsThrough } from './syntheticEvents';
+import { countEventsThrough, sliceEvents } from './syntheticEvents';
 import { PROVISIONAL_MS, type Tracking } from './tracking';
 
 /** Everything that is derived from the old checkpoint up to an instant. */
@@ -49,19 +49,17 @@ export function advanceTimeline(
 ): TimelineStep {
   const oldCheckpointMs = tracking.checkpointMs;
   const checkpointMs = Math.max(oldCheckpointMs, floorToMinute(endMs) - PROVISIONAL_MS);
-  const sliceEvents = (afterMs: number, throughMs: number): AndroidEvent[] =>
-    events.slice(countEventsThrough(events, afterMs), countEventsThrough(events, throughMs));
 
   const final = parseEvents(
     getCheckpointState(tracking, events),
     oldCheckpointMs,
-    sliceEvents(oldCheckpointMs, checkpointMs),
+    sliceEvents(events, oldCheckpointMs, checkpointMs),
     classify,
   );
   const provisional = parseEvents(
     final.state,
     checkpointMs,
-    sliceEvents(checkpointMs, endMs - 1),
+    sliceEvents(events, checkpointMs, endMs - 1),
     classify,
   );
   const parts = [final, provisional, listOpenRecords(provisional.state, endMs)];

@@ -38,6 +38,15 @@ export function countEventsThrough(events: readonly AndroidEvent[], instantMs: n
   return low;
 }
 
+/** Returns the time-ordered `events` that lie in `(afterMs, throughMs]`. */
+export function sliceEvents(
+  events: readonly AndroidEvent[],
+  afterMs: number,
+  throughMs: number,
+): AndroidEvent[] {
+  return events.slice(countEventsThrough(events, afterMs), countEventsThrough(events, throughMs));
+}
+
 /** Places each of `additions` after the `events` that have the same or an earlier timestamp. */
 function mergeEvents(events: AndroidEvent[], additions: readonly AndroidEvent[]): AndroidEvent[] {
   const merged = events.slice();
