@@ -20,13 +20,13 @@ const PRIMARY_COLOR = '#0F6167';
 const SYSTEM_STRINGS = {
   en: {
     app_name: 'Dorong',
-    widget_balance_label: 'Balance',
+    widget_balance_label: 'Dorong index',
     widget_balance_description:
       'Your index at a glance. Enlarge it for the reason and the last 24 hours.',
   },
   ko: {
     app_name: '도롱',
-    widget_balance_label: '균형 지수',
+    widget_balance_label: '도롱 지수',
     widget_balance_description:
       '지수를 한눈에 확인해요. 크기를 키우면 이유와 최근 24시간도 보여요.',
   },

@@ -55,7 +55,7 @@ test('a partial week says how many days it covers', async ({ app }) => {
   await app.tap(/^9–15 February.*6 days of data/);
 
   await expect(app.getText('This report covers 6 days with data.')).toBeVisible();
-  await expect(app.page.getByRole('heading', { name: 'Top three apps' })).toBeVisible();
+  await expect(app.page.getByRole('heading', { name: 'Most used apps' })).toBeVisible();
 });
 
 test('the first report replaces the empty state on Monday', async ({ app }) => {

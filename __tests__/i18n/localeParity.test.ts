@@ -45,3 +45,15 @@ describe('the locales', () => {
     expect(unbalanced).toEqual([]);
   });
 });
+
+it.each([
+  ['연속 달성', /연속 기록/],
+  ['회', /\}\}번/],
+  ['업데이트', /갱신/],
+  ['그래프', /차트/],
+  ['도롱이', /도롱뇽/],
+  ['차단', /막지|잠그지/],
+  ['화면 사용', /화면 시간/],
+])('Korean uses the term %s and not its synonym %p', (_term, synonym) => {
+  expect([...korean].filter(([, text]) => synonym.test(text))).toEqual([]);
+});

@@ -28,6 +28,13 @@ it('posts when managed time passes the limit, not when it equals it', async () =
   expect(listTitles(phone)).toEqual(['Managed time passed 5 min']);
 });
 
+it('does not say "passed 0" for a limit of 0', async () => {
+  const phone = await createOutputPhone({ unlocks: 0 });
+  phone.repeatUnlock(1);
+  await phone.runTask();
+  expect(listTitles(phone)).toEqual(['You unlocked your phone today']);
+});
+
 it('keeps a separate notice for each goal', async () => {
   const phone = await createOutputPhone({ floor: 75, managedMin: 5 });
   phone.resumeApp(MANAGED_APP);

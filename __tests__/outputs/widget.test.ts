@@ -37,6 +37,12 @@ describe('content', () => {
     );
   });
 
+  it('says that the limit is reached instead of "0 min left"', async () => {
+    const phone = await createOutputPhone({ managedMin: 0 });
+    await runWidgetTask(phone.services, LARGE_WIDGET);
+    expect(readWidget(phone).text).toContain('At your limit');
+  });
+
   it('draws a passed limit of 0 minutes', async () => {
     const { text, svgs } = readWidget(await createPhoneWithWidget(LARGE_WIDGET, { managedMin: 0 }));
     expect(text).toContain('48 min over');

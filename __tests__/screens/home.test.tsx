@@ -48,6 +48,13 @@ it('counts a passed limit as off track', async () => {
   expect(screen.getByText('10 min over')).toBeOnTheScreen();
 });
 
+it('says that a limit is reached instead of "0 left"', async () => {
+  await renderApp(await createUsedPhone({ managedMin: 30, unlocks: 0 }));
+
+  expect(screen.getByText('Right at your limit')).toBeOnTheScreen();
+  expect(screen.getByText('None so far')).toBeOnTheScreen();
+});
+
 it('says that an index under the floor at midnight was carried over', async () => {
   const phone = await createTestPhone({ startTime: '2027-01-04T21:00:00Z' });
   await phone.onboard();

@@ -75,6 +75,7 @@ describe('Streak', () => {
     await finishTransition();
 
     expect(screen.getByText(/^This was before you set your goals/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Unlocks, 0, Goal: up to 80, Within goal')).toBeOnTheScreen();
   });
 
   it('pages between the first recorded month and the current one', async () => {

@@ -29,6 +29,13 @@ export function formatMinutes(minutes: number, language: Language): string {
   return getTranslator(language, 'formats')('duration.minutes', { minutes });
 }
 
+/** Returns "172 min", or "under 1 min" for a figure that was rounded to 0. */
+export function formatRoundedMinutes(minutes: number, language: Language): string {
+  return minutes === 0
+    ? getTranslator(language, 'formats')('duration.underMinute')
+    : formatMinutes(minutes, language);
+}
+
 /** Returns "48 min", "2 h" or "1 h 12 min". */
 export function formatDuration(totalMinutes: number, language: Language): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);

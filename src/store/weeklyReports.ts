@@ -64,7 +64,7 @@ export async function loadReportDetail(
     previousWeek: summarizeWeek(await listWeekDays(sql, addDays(weekStart, -DAYS_PER_WEEK))),
     topApps: report.topApps.flatMap(({ packageId, minutes }) => {
       const app = apps.find((candidate) => candidate.packageId === packageId);
-      return app ? { app, minutes } : [];
+      return app && minutes > 0 ? { app, minutes } : [];
     }),
     stage: getStage(streak.totalGoalDays),
   };

@@ -60,7 +60,7 @@ export function WidgetManagedTime(props: WidgetManagedTimeProps): ReactElement {
   const remainingMin = details.managedLimitMin - details.managedMin;
   const isOver = remainingMin < 0;
   const note = t(isOver ? 'widget.minutesOver' : 'widget.minutesLeft', {
-    minutes: Math.abs(remainingMin),
+    count: Math.abs(remainingMin),
   });
   const line = { height: ROW_HEIGHT, fontSize: 14, color: palette.onSurface };
 

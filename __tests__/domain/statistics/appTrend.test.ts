@@ -28,6 +28,10 @@ describe('buildAppTrend', () => {
     expect(buildTrend([null, 12])).toMatchObject({ todayMin: 12, averageMin: null });
   });
 
+  it('does not compare with a week that has data on only three days', () => {
+    expect(buildTrend([5, 5, 5, ...Array(7).fill(50), 3]).previousWeekAverageMin).toBeNull();
+  });
+
   it('compares the seven days before today with the seven before those', () => {
     const trend = buildTrend([900, ...Array(7).fill(55), ...Array(7).fill(50), 3]);
     expect(trend).toMatchObject({ recentWeekAverageMin: 50, previousWeekAverageMin: 55 });

@@ -76,7 +76,7 @@ export function StepperField({ control, name }: StepperFieldProps): ReactElement
   return (
     <FieldRow
       title={title}
-      description={t(`${name}.description`, { value })}
+      description={t(`${name}.description`, { value, count: value })}
       error={error && t(errorKey, range)}
     >
       <Stepper

@@ -2,7 +2,10 @@ import type { AppDaySummary } from '../calendar/daySummary';
 import { roundToMinutes } from '../calendar/duration';
 import type { LocalDate } from '../calendar/localDate';
 import { DAYS_PER_WEEK } from '../reports/weeklyReport';
-import type { PeriodDay } from './period';
+import { listClosedSummaries, type PeriodDay } from './period';
+
+/** A week with fewer days of data is no basis for a comparison. */
+const MIN_COMPARED_DAY_COUNT = 4;
 
 /** An average is the rounded mean of the closed days that have data, or null without any. */
 export interface AppTrend {
@@ -14,7 +17,7 @@ export interface AppTrend {
   averageMin: number | null;
   /** The seven dates before today. */
   recentWeekAverageMin: number | null;
-  /** The seven dates before those. */
+  /** The seven dates before those; null unless most of them have data. */
   previousWeekAverageMin: number | null;
 }
 
@@ -37,6 +40,7 @@ export function buildAppTrend(
   }));
   const pastDays = period.slice(0, -1);
   const previousWeek = pastDays.slice(-2 * DAYS_PER_WEEK, -DAYS_PER_WEEK);
+  const isComparable = listClosedSummaries(previousWeek).length >= MIN_COMPARED_DAY_COUNT;
   return {
     days,
     isUsed: appDays.length > 0,
@@ -44,6 +48,6 @@ export function buildAppTrend(
     maxMin: Math.max(0, ...days.map(({ minutes }) => minutes ?? 0)),
     averageMin: averageClosedDays(period),
     recentWeekAverageMin: averageClosedDays(pastDays.slice(-DAYS_PER_WEEK)),
-    previousWeekAverageMin: averageClosedDays(previousWeek),
+    previousWeekAverageMin: isComparable ? averageClosedDays(previousWeek) : null,
   };
 }

@@ -55,8 +55,10 @@ export function averageByHour(hours: readonly HourTotals[], metric: Metric): (nu
   });
 }
 
-/** Returns the index of the first largest value; null when fewer than two values differ. */
+/** Returns the index of the largest value; null when it is tied or is the only value. */
 export function findPeakIndex(values: readonly (number | null)[]): number | null {
   const knownValues = values.filter((value) => value !== null);
-  return new Set(knownValues).size < 2 ? null : values.indexOf(Math.max(...knownValues));
+  const peakValue = Math.max(...knownValues);
+  const peakCount = knownValues.filter((value) => value === peakValue).length;
+  return knownValues.length > 1 && peakCount === 1 ? values.indexOf(peakValue) : null;
 }

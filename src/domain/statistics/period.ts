@@ -33,3 +33,9 @@ export function countCoveredDays(days: readonly PeriodDay[]): number {
   const firstIndex = days.findIndex(({ summary }) => summary !== null);
   return firstIndex === -1 ? 0 : days.length - firstIndex;
 }
+
+/** Returns the number of dates that an average spans: today is left out until the period is full. */
+export function countAveragedDays(days: readonly PeriodDay[]): number {
+  const coveredDayCount = countCoveredDays(days);
+  return coveredDayCount === PERIOD_DAY_COUNT ? PERIOD_DAY_COUNT : coveredDayCount - 1;
+}

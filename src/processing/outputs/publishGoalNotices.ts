@@ -13,7 +13,7 @@ function buildNotice(goal: GoalName, goals: Goals, language: Language): Notice {
   const t = getTranslator(language, 'outputs');
   return {
     id: `goal-${goal}`,
-    title: t(`notice.${goal}`, { limit: goals[goal] }),
+    title: t(`notice.${goal}`, { count: goals[goal] }),
     text: t('notice.text'),
     channelName: t('channels.goals'),
   };

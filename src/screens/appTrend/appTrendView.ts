@@ -2,7 +2,7 @@ import type { BarChartModel } from '../../components/charts/barChartModel';
 import { formatDayLabels } from '../../components/charts/dayBars';
 import type { Language } from '../../domain/settings/settings';
 import { getDirection } from '../../domain/statistics/weekComparison';
-import { formatMinutes } from '../../i18n/formatters';
+import { formatMinutes, formatRoundedMinutes } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';
 import type { TrendedApp } from '../../store/statistics';
 import { listAxisTicks } from '../../theme/chartGeometry';
@@ -13,7 +13,7 @@ export function formatTrendSentence({ app, trend }: TrendedApp, language: Langua
   const { recentWeekAverageMin: recentMin, previousWeekAverageMin: previousMin } = trend;
   const getValues = (minutes: number): { app: string; duration: string } => ({
     app: app.label,
-    duration: formatMinutes(minutes, language),
+    duration: formatRoundedMinutes(minutes, language),
   });
 
   if (!trend.isUsed) return t('summary.unused', { app: app.label });
@@ -21,7 +21,7 @@ export function formatTrendSentence({ app, trend }: TrendedApp, language: Langua
   if (previousMin === null) return t('summary.recent', getValues(recentMin));
   return t(`summary.${getDirection(recentMin - previousMin)}`, {
     ...getValues(recentMin),
-    previous: formatMinutes(previousMin, language),
+    previous: formatRoundedMinutes(previousMin, language),
   });
 }
 

@@ -40,6 +40,12 @@ function formatFloorRemark(today: TodayTotals, floor: number, language: Language
     : t('goals.belowFloor', { distance, floor });
 }
 
+/** Returns the remark that replaces "0 left", or null when `value` is not at `limit`. */
+function formatLimitReached(value: number, limit: number, language: Language): string | null {
+  if (value !== limit) return null;
+  return getTranslator(language, 'home')(limit === 0 ? 'goals.noneSoFar' : 'goals.atLimit');
+}
+
 export function buildGoalBars(
   today: TodayTotals,
   limits: GoalLimits,
@@ -60,17 +66,21 @@ export function buildGoalBars(
     },
     {
       title: t('goals.managedMin'),
-      remark: t(isTimeBroken ? 'goals.timeOver' : 'goals.timeLeft', {
-        duration: formatMinutes(Math.abs(limits.managedMin - today.managedMin), language),
-      }),
+      remark:
+        formatLimitReached(today.managedMin, limits.managedMin, language) ??
+        t(isTimeBroken ? 'goals.timeOver' : 'goals.timeLeft', {
+          duration: formatMinutes(Math.abs(limits.managedMin - today.managedMin), language),
+        }),
       isBroken: isTimeBroken,
       ...measureAgainstLimit(today.managedMin, limits.managedMin),
     },
     {
       title: t('goals.unlocks'),
-      remark: t(isUnlocksBroken ? 'goals.unlocksOver' : 'goals.unlocksLeft', {
-        unlocks: Math.abs(limits.unlocks - today.unlocks),
-      }),
+      remark:
+        formatLimitReached(today.unlocks, limits.unlocks, language) ??
+        t(isUnlocksBroken ? 'goals.unlocksOver' : 'goals.unlocksLeft', {
+          unlocks: Math.abs(limits.unlocks - today.unlocks),
+        }),
       isBroken: isUnlocksBroken,
       ...measureAgainstLimit(today.unlocks, limits.unlocks),
     },

@@ -13,19 +13,17 @@ import { useDatabaseQuery } from '../../store/useDatabaseQuery';
 import { useLanguage } from '../../store/useSettings';
 import { useStatus } from '../../store/useStatus';
 import { ChangeList } from './ChangeList';
+import { formatTimelineSentence } from './formatTimelineSentence';
 import { IndexChart } from './IndexChart';
 
 function Summary({ timeline }: Pick<IndexDetail, 'timeline'>): ReactElement {
-  const { t } = useTranslation('indexDetail');
   const language = useLanguage();
   const { reading, pausedSinceMs } = useStatus();
   const values = timeline.samples.map(({ value }) => value);
-  const figures = { min: Math.min(...values), max: Math.max(...values), now: values.at(-1) };
-  const movedKey = pausedSinceMs === null ? 'summary.moved' : 'summary.paused';
   const buildingHours = reading?.buildingHours ?? null;
   return (
     <>
-      <Sentence>{t(figures.min === figures.max ? 'summary.steady' : movedKey, figures)}</Sentence>
+      <Sentence>{formatTimelineSentence(values, pausedSinceMs !== null, language)}</Sentence>
       {buildingHours !== null && (
         <NoteLine icon="progress-clock">{formatBuilding(buildingHours, language)}</NoteLine>
       )}

@@ -30,6 +30,7 @@ export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement
             key={packageId}
             title={label}
             subtitle={t(trend.averageMin === null ? 'apps.today' : 'apps.perDay', {
+              count: trend.averageMin ?? trend.todayMin,
               duration: formatMinutes(trend.averageMin ?? trend.todayMin, language),
             })}
             leading={<AppIcon packageId={packageId} label={label} />}

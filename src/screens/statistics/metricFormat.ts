@@ -9,7 +9,7 @@ import {
 } from '../../domain/balance/balanceIndex';
 import type { Language } from '../../domain/settings/settings';
 import type { Metric } from '../../domain/statistics/metrics';
-import { formatDuration, formatMinutes } from '../../i18n/formatters';
+import { formatDuration, formatMinutes, formatRoundedMinutes } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';
 import { listAxisTicks } from '../../theme/chartGeometry';
 
@@ -32,9 +32,12 @@ export function formatChartValue(value: number, metric: Metric, language: Langua
 
 /** Returns a figure of a sentence. Managed time stays in minutes, like its goal. */
 export function formatSentenceValue(value: number, metric: Metric, language: Language): string {
-  if (metric === 'screenMin') return formatDuration(value, language);
-  if (metric === 'unlocks') return getTranslator(language, 'statistics')('times', { count: value });
-  return formatChartValue(value, metric, language);
+  const t = getTranslator(language, 'statistics');
+  if (metric === 'avgIndex') return String(value);
+  if (metric === 'unlocks') return value === 0 ? t('lessThanOnce') : t('times', { count: value });
+  return metric === 'screenMin' && value > 0
+    ? formatDuration(value, language)
+    : formatRoundedMinutes(value, language);
 }
 
 export function formatBarValue(

@@ -10,7 +10,11 @@ import {
   findPeakIndex,
   type Metric,
 } from '../../domain/statistics/metrics';
-import { countCoveredDays, listClosedSummaries } from '../../domain/statistics/period';
+import {
+  countAveragedDays,
+  countCoveredDays,
+  listClosedSummaries,
+} from '../../domain/statistics/period';
 import { formatWeekday } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';
 import type { Statistics } from '../../store/statistics';
@@ -48,6 +52,7 @@ function formatTodaySentence({ statistics, metric, language }: ViewInput): strin
   const t = getTranslator(language, 'statistics');
   const today = statistics.days.at(-1)?.summary;
   if (!today) return t('todaySummary.none');
+  if (metric !== 'avgIndex' && today[metric] === 0) return t(`todayZero.${metric}`);
   const value = formatSentenceValue(Math.round(today[metric]), metric, language);
   return t(`todaySummary.${metric}`, { value });
 }
@@ -56,10 +61,11 @@ function formatPeriodSentence(input: ViewInput): string {
   const { statistics, metric, language } = input;
   const average = averageDays(listClosedSummaries(statistics.days), metric);
   if (average === null) return formatTodaySentence(input);
-  return getTranslator(language, 'statistics')(`periodSummary.${metric}`, {
-    value: formatSentenceValue(average, metric, language),
-    dayCount: countCoveredDays(statistics.days),
-  });
+  const t = getTranslator(language, 'statistics');
+  const value = formatSentenceValue(average, metric, language);
+  const dayCount = countAveragedDays(statistics.days);
+  if (dayCount > 1) return t(`periodSummary.${metric}`, { value, dayCount });
+  return average === 0 ? formatTodaySentence(input) : t(`yesterdaySummary.${metric}`, { value });
 }
 
 /** Draws the daily limit where `metric` has one, and otherwise the period's average. */

@@ -22,7 +22,11 @@ export function DayResults({ day }: { day: DaySummary }): ReactElement {
   const limits = getDayLimits(day);
   const brokenGoals = listBrokenGoals(day, limits);
   const results = { floor: day.minIndex, managedMin: day.managedMin, unlocks: day.unlocks };
-  const keptText = day.closed ? t('day.kept') : t('day.keptSoFar');
+  const formatVerdict = (isBroken: boolean): string => {
+    if (day.status === 'unrated') return t(isBroken ? 'day.outside' : 'day.within');
+    if (isBroken) return t('day.notKept');
+    return t(day.closed ? 'day.kept' : 'day.keptSoFar');
+  };
   const formatValue = (goal: GoalName, value: number): string =>
     goal === 'managedMin' ? formatMinutes(value, language) : String(value);
 
@@ -30,8 +34,11 @@ export function DayResults({ day }: { day: DaySummary }): ReactElement {
     const isBroken = brokenGoals.includes(goal);
     const title = t(`day.result.${goal}`);
     const result = formatValue(goal, results[goal]);
-    const goalText = t(`day.goal.${goal}`, { limit: formatValue(goal, limits[goal]) });
-    const verdict = isBroken ? t('day.notKept') : keptText;
+    const goalText = t(`day.goal.${goal}`, {
+      count: limits[goal],
+      limit: formatValue(goal, limits[goal]),
+    });
+    const verdict = formatVerdict(isBroken);
     return (
       <ListRow
         key={goal}

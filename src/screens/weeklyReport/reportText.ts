@@ -35,12 +35,18 @@ export function formatDailyComparison(
   const amount = change === 0 ? getDailyAverage(week, metric) : Math.abs(change);
   const unit = metric === 'unlocks' ? 'unlocks' : 'duration';
   const direction = previousWeek ? getDirection(change) : 'first';
-  return getTranslator(language, 'reports')(`${unit}.${direction}`, {
+  return getTranslator(language, 'reports')(`${unit}.${amount === 0 ? 'none' : direction}`, {
     value: formatUsage(amount, metric, language),
   });
 }
 
-/** Returns "5 goal days. A shield covered Saturday. Missed: Sunday." `days` run from Monday. */
+function joinWeekdays(weekdays: readonly string[], language: Language): string {
+  const others = weekdays.slice(0, -1).join(', ');
+  const last = weekdays.at(-1) ?? '';
+  return others ? getTranslator(language, 'reports')('days.list', { others, last }) : last;
+}
+
+/** Returns "5 goal days. A shield covered Saturday. Missed on Sunday." `days` run from Monday. */
 export function formatDayStatuses(days: readonly PeriodDay[], language: Language): string {
   const t = getTranslator(language, 'reports');
   const metCount = days.filter(({ summary }) => summary?.status === 'met').length;
@@ -48,7 +54,9 @@ export function formatDayStatuses(days: readonly PeriodDay[], language: Language
     const weekdays = days.flatMap(({ summary }, weekdayIndex) =>
       summary?.status === status ? formatWeekday(weekdayIndex, 'long', language) : [],
     );
-    return weekdays.length === 0 ? [] : t(`days.${status}`, { weekdays: weekdays.join(', ') });
+    return weekdays.length === 0
+      ? []
+      : t(`days.${status}`, { weekdays: joinWeekdays(weekdays, language) });
   });
   return [t('days.met', { count: metCount }), ...exceptions].join(' ');
 }
