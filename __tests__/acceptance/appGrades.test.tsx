@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestPhone, MANAGED_APP } from '../support/createTestPhone';
 import { openAppGrades, pressRadio } from '../support/openAppGrades';
-import { finishTransition, leaveAndReturn, pressButton } from '../support/renderApp';
+import { flushApp, leaveAndReturn, pressButton } from '../support/renderApp';
 
 const NEUTRAL_WEIGHT = 0.4;
 const MANAGED_RATE = -0.25;
@@ -12,9 +12,8 @@ async function regradeToNeutral() {
   await phone.onboard();
   await openAppGrades(phone);
   await pressButton(/^TikTok, Managed/);
-  await finishTransition();
   await pressRadio(/^Neutral,/);
-  await finishTransition();
+  await flushApp();
   return phone;
 }
 
@@ -42,9 +41,7 @@ it('check 5: a regraded app shows "custom", and only later minutes use weight 0.
 it('check 5: "Reset to preset" restores managed', async () => {
   const phone = await regradeToNeutral();
   await pressButton(/^TikTok, Neutral/);
-  await finishTransition();
   await pressButton('Reset to preset');
-  await finishTransition();
 
   expect(await screen.findByRole('button', { name: /^TikTok, Managed/ })).not.toHaveTextContent(
     /custom/,

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { syncInstalledApps } from '../../src/processing/gradeApps';
 import { createNewPhone, createUsedPhone } from '../support/backups';
 import { dumpDatabase } from '../support/dumpDatabase';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, startTask } from '../support/renderApp';
 
 const KEY_DERIVATION = { timeout: 30_000 };
 
 async function submitPassword(password: string) {
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressButton('Import backup');
+  fireEvent.changeText(await screen.findByLabelText('Password'), password);
+  await startTask('Import backup');
 }
 
 it('check 10: a wrong password leaves a reinstalled app empty, and the right one restores every table', async () => {
@@ -19,7 +19,7 @@ it('check 10: a wrong password leaves a reinstalled app empty, and the right one
   await pressButton('Backup and restore');
   fireEvent.changeText(screen.getByLabelText('Password'), 'test1234');
   fireEvent.changeText(screen.getByLabelText('Password again'), 'test1234');
-  await pressButton('Export backup');
+  await startTask('Export backup');
   await screen.findByText('Where should it go?', {}, KEY_DERIVATION);
   await pressButton('Save as a file');
   screen.unmount();
@@ -31,7 +31,7 @@ it('check 10: a wrong password leaves a reinstalled app empty, and the right one
   const emptyDump = await dumpDatabase(newPhone.services);
   await renderApp(newPhone);
   await pressButton('Restore from a backup');
-  await pressButton('Choose a backup file');
+  await startTask('Choose a backup file');
   await submitPassword('wrong');
 
   expect(await screen.findByText('Password incorrect', {}, KEY_DERIVATION)).toBeOnTheScreen();

@@ -71,3 +71,11 @@ describe('react-native-android-widget', () => {
     );
   });
 });
+
+describe('react-native-modal', () => {
+  it('does not use the deprecated InteractionManager', () => {
+    expect(readText('node_modules/react-native-modal/dist/modal.js')).not.toContain(
+      'InteractionManager',
+    );
+  });
+});

@@ -15,7 +15,7 @@ import {
 } from '../support/backups';
 import type { TestPhone } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/dumpDatabase';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, startTask } from '../support/renderApp';
 
 const SLOW = { timeout: 20_000 };
 
@@ -46,12 +46,12 @@ async function openSettings(bytes?: Uint8Array) {
 async function pickFile() {
   await pressButton('Backup and restore');
   fireEvent.press(screen.getByRole('radio', { name: 'Import' }));
-  await pressButton('Choose a backup file');
+  await startTask('Choose a backup file');
 }
 
 async function submitPassword() {
   fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
-  await pressButton('Import backup');
+  await startTask('Import backup');
 }
 
 async function openConfirmation() {
@@ -65,7 +65,7 @@ describe('export', () => {
     await pressButton('Backup and restore');
     fireEvent.changeText(screen.getByLabelText('Password'), password);
     fireEvent.changeText(screen.getByLabelText('Password again'), confirmation);
-    await pressButton('Export backup');
+    await startTask('Export backup');
     return phone.services.documents;
   }
 
@@ -75,7 +75,7 @@ describe('export', () => {
   ])('refuses the passwords %s and %s', async (password, confirmation, expectedMessage) => {
     await submitPasswords(password, confirmation);
 
-    expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+    expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
     expect(screen.queryByText('Where should it go?')).toBeNull();
   });
 
@@ -185,7 +185,7 @@ describe('import', () => {
     const phone = await createPhone();
     await renderApp(phone);
     await pressButton('Restore from a backup');
-    await pressButton('Choose a backup file');
+    await startTask('Choose a backup file');
     await openConfirmation();
     await pressButton('Replace all data');
     await screen.findByRole('heading', { name: 'Allow usage access' }, SLOW);
@@ -224,7 +224,7 @@ describe('a restore over a database whose key is lost', () => {
     const deleteFiles = jest.spyOn(services.driver, 'deleteFiles');
     await renderApp(phone);
     await pressButton('Restore from a backup');
-    await pressButton('Choose a backup file');
+    await startTask('Choose a backup file');
     await openConfirmation();
     return { services, deleteFiles };
   }

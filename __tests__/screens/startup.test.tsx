@@ -120,7 +120,8 @@ describe('after the key is lost', () => {
 it('recovers from a render error', async () => {
   const phone = await createRestartedPhone();
   phone.services.permissions.setGranted('usageAccess', false);
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const getNowMs = jest.spyOn(phone.services.clock, 'getNowMs').mockImplementation(() => {
     throw new Error('Failed.');
   });

@@ -3,7 +3,7 @@ import { saveAppState } from '../../src/db/repositories/appStateRepository';
 import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
 import { saveGoals, updateSettings } from '../../src/processing/userChanges';
 import { createTestPhone, MANAGED_APP } from '../support/createTestPhone';
-import { finishTransition, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
+import { flushApp, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
 
 const MINUTES_PER_DAY = 1440;
 
@@ -60,7 +60,6 @@ describe('Streak', () => {
     await saveGoals(phone.services, { ...DEFAULT_GOALS, managedMin: 300 });
     await openStreak(phone);
     await pressButton('Monday 1 February, Missed');
-    await finishTransition();
 
     expect(
       screen.getByLabelText('Managed time, 130 min, Goal: up to 120 min, Not kept'),
@@ -72,7 +71,6 @@ describe('Streak', () => {
     await openStreak(await createHatchlingPhone());
     await pressButton('Previous month');
     await pressButton('Friday 29 January, Not rated');
-    await finishTransition();
 
     expect(screen.getByText(/^This was before you set your goals/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Unlocks, 0, Goal: up to 80, Within goal')).toBeOnTheScreen();
@@ -119,7 +117,7 @@ describe('the stage celebration', () => {
     expect(screen.queryByText('A new stage')).toBeNull();
 
     await leaveAndReturn(phone, () => phone.rest(3 * MINUTES_PER_DAY));
-    await finishTransition();
+    await flushApp();
 
     expect(await screen.findByText('Dorong is a hatchling.')).toBeOnTheScreen();
   });
@@ -128,7 +126,6 @@ describe('the stage celebration', () => {
     const phone = await createHatchlingPhone();
     await renderApp(phone);
     await pressButton('Lovely');
-    await finishTransition();
     screen.unmount();
 
     await renderApp(phone);
