@@ -59,7 +59,7 @@ export class SqlCipherDriver implements DatabaseDriver {
     return {
       execute: async (statement, parameters) => void (await selectRows(statement, parameters)),
       selectRows,
-      close: () => finalizeAll().finally(promisify(database.close.bind(database))),
+      close: () => finalizeAll().then(() => promisify(database.close.bind(database))()),
     };
   }
 

@@ -72,6 +72,18 @@ it('shows the stored index while processing is still running', async () => {
   expect(getRing(71)).toBeOnTheScreen();
 });
 
+it('shows the progress of a catch-up', async () => {
+  const phone = await createUsedPhone();
+  phone.rest(2.5 * 24 * 60);
+  phone.runApp('com.example.unknown', 1);
+  phone.rest(1.5 * 24 * 60);
+  // The run stops on the third of its four days, where it looks the new app up.
+  jest.spyOn(phone.services.appCatalog, 'findApp').mockReturnValue(new Promise(() => {}));
+  await renderApp(phone);
+
+  expect(await screen.findByText('Catching up — 50%')).toBeOnTheScreen();
+});
+
 it('refreshes on return to the foreground', async () => {
   const phone = await createUsedPhone();
   await renderApp(phone);

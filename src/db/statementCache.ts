@@ -14,6 +14,11 @@ export interface StatementCache {
   finalizeAll(): Promise<void>;
 }
 
+/** SQLite frees the statement in any case; an error only repeats an earlier failure. */
+async function discardStatement(prepared: PreparedStatement | undefined): Promise<void> {
+  await prepared?.finalize().catch(() => undefined);
+}
+
 /**
  * Keeps the most recently used statements of one connection compiled. It holds no rows, and SQLite
  * recompiles a statement after a schema change, so nothing needs invalidating.
@@ -32,11 +37,13 @@ export function createStatementCache(
 
   async function releaseStatement(statement: string, prepared: PreparedStatement): Promise<void> {
     // A PRAGMA can take effect while it is compiled, and one of them holds the key.
-    if (statement.startsWith('PRAGMA') || idleStatements.has(statement)) return prepared.finalize();
+    if (statement.startsWith('PRAGMA') || idleStatements.has(statement)) {
+      return discardStatement(prepared);
+    }
     idleStatements.set(statement, prepared);
     if (idleStatements.size <= MAX_CACHED_STATEMENTS) return;
     const [oldestStatement = ''] = idleStatements.keys();
-    await takeStatement(oldestStatement)?.finalize();
+    await discardStatement(takeStatement(oldestStatement));
   }
 
   return {
@@ -46,8 +53,7 @@ export function createStatementCache(
       try {
         rows = await prepared.selectAll(parameters);
       } catch (error) {
-        // Finalizing a failed statement reports the same failure again.
-        await prepared.finalize().catch(() => undefined);
+        await discardStatement(prepared);
         throw error;
       }
       await releaseStatement(statement, prepared);
@@ -55,8 +61,9 @@ export function createStatementCache(
     },
 
     async finalizeAll() {
-      for (const statement of [...idleStatements.keys()])
-        await takeStatement(statement)?.finalize();
+      for (const statement of [...idleStatements.keys()]) {
+        await discardStatement(takeStatement(statement));
+      }
     },
   };
 }

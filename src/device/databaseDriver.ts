@@ -36,7 +36,7 @@ export const databaseDriver: DatabaseDriver = {
     return {
       execute: async (statement, parameters) => void (await selectRows(statement, parameters)),
       selectRows,
-      close: () => finalizeAll().finally(() => connection.closeAsync()),
+      close: () => finalizeAll().then(() => connection.closeAsync()),
     };
   },
 
