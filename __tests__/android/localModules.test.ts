@@ -89,3 +89,8 @@ it('gives the service no means to wake a sleeping phone', () => {
     .map((fileName) => readText(directory, fileName));
   expect(sources.join()).not.toMatch(/AlarmManager|JobScheduler|WorkManager|WakeLock/);
 });
+
+it('truncates the document, so that a backup saved over a larger file has no trailing bytes', () => {
+  const source = readKotlinClass('document-writer', getModuleClassName('document-writer'));
+  expect(listMatches(source, /openOutputStream\((.*?)\)/g)).toEqual(['uri, "rwt"', 'uri, "wt"']);
+});

@@ -35,6 +35,31 @@ it('switches the language at once', async () => {
   expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
 });
 
+it('does not report a saved language as unsaved when the app labels fail', async () => {
+  const phone = await openSettings();
+  jest
+    .spyOn(phone.services.appCatalog, 'listInstalledApps')
+    .mockRejectedValue(new Error('Failed.'));
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+
+  await pressControl('radio', 'Korean');
+  warn.mockRestore();
+
+  expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
+  expect(screen.queryByText(/wasn’t saved|저\u2060?장\u2060?하/)).toBeNull();
+});
+
+it.each([
+  ['App grades', 'App grades'],
+  ['Goals and edge light', 'Goals'],
+])('leads from "%s" to the %s screen', async (rowTitle, heading) => {
+  await openSettings();
+
+  await pressButton(rowTitle);
+
+  expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
 it('reports a failed save and keeps the previous choice', async () => {
   const phone = await openSettings();
   jest.spyOn(phone.services.database, 'write').mockRejectedValueOnce(new Error('disk I/O error'));

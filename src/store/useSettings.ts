@@ -26,7 +26,8 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<voi
   return useCallback(
     async (changes) => {
       await updateSettings(services, changes);
-      if (changes.language) await syncInstalledApps(services);
+      // The language is saved even if the app labels cannot follow; App Grades retries them.
+      if (changes.language) await syncInstalledApps(services).catch(console.warn);
       void statusStore.getState().refresh();
     },
     [services, statusStore],

@@ -152,6 +152,22 @@ describe('listLargestChanges', () => {
     expect(rises).toEqual([19]);
   });
 
+  it.each([100, 101, 102, 103, 104])(
+    "gives Home's figure for a rest after %i minutes of use",
+    async (useMinutes) => {
+      const phone = await createTestPhone();
+      phone.runApp(MANAGED_APP, useMinutes);
+      phone.runApp(ESSENTIAL_APP, 20);
+      phone.rest(45);
+      await phone.process();
+      const { timeline } = await phone.services.database.read(loadIndexDetail);
+
+      const [{ change }] = listLargestChanges(timeline).rises;
+
+      expect(await phone.loadReading()).toMatchObject({ hourChange: change, reason: { change } });
+    },
+  );
+
   it('keeps the five largest', async () => {
     const { drops } = await listChanges((phone) => {
       for (const minutes of [4, 8, 12, 16, 20, 25]) {

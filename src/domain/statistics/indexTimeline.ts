@@ -3,7 +3,7 @@ import { measureAppliedChanges, roundChange, type AppliedChange } from '../balan
 import type { IndexSample } from '../balance/indexSample';
 import type { ActivitySpan } from '../balance/rates';
 import { listHourRanges } from '../calendar/dayRanges';
-import { measureOverlapMs, MINUTE_MS, type TimeRange } from '../calendar/duration';
+import { floorToMinute, measureOverlapMs, MINUTE_MS, type TimeRange } from '../calendar/duration';
 import { toLocalMoment, type TimeZone } from '../calendar/localDate';
 import type { Gap, GapCause } from '../usage/usageRecords';
 
@@ -112,14 +112,30 @@ export function getMinuteDetail(timeline: IndexTimeline, minuteMs: number): Minu
     : { kind: 'gap', cause: findLargestOverlap(timeline.gaps, minuteMs)?.cause ?? null };
 }
 
-/** Ranks the spans by exact applied change. Each `change` is then rounded, and none is 0. */
+/** Rounds up or down to match the index values around `span`, as the chart and Home show them. */
+function roundSpanChange(
+  span: AppliedChange,
+  valuesByMinuteMs: ReadonlyMap<number, number>,
+): number {
+  const before = valuesByMinuteMs.get(floorToMinute(span.startMs) - MINUTE_MS);
+  const after = valuesByMinuteMs.get(floorToMinute(span.endMs - MINUTE_MS / 2));
+  const rounded = roundChange(span.change);
+  if (rounded === 0 || before === undefined || after === undefined) return rounded;
+  return Math.abs(after - before - span.change) < 1 ? after - before : rounded;
+}
+
+/** Ranks the spans by rounded, and then by exact, applied change. No `change` is 0. */
 export function listLargestChanges({ spans, samples }: IndexTimeline): {
   drops: AppliedChange[];
   rises: AppliedChange[];
 } {
+  const valuesByMinuteMs = new Map(samples.map(({ minuteMs, value }) => [minuteMs, value]));
+  const compareMagnitudes = (first: AppliedChange, second: AppliedChange): number =>
+    Math.abs(second.change) - Math.abs(first.change);
   const ranked = measureAppliedChanges(spans, samples)
-    .sort((first, second) => Math.abs(second.change) - Math.abs(first.change))
-    .map((span) => ({ ...span, change: roundChange(span.change) }));
+    .sort(compareMagnitudes)
+    .map((span) => ({ ...span, change: roundSpanChange(span, valuesByMinuteMs) }))
+    .sort(compareMagnitudes);
   return {
     drops: ranked.filter(({ change }) => change < 0).slice(0, LARGEST_CHANGE_COUNT),
     rises: ranked.filter(({ change }) => change > 0).slice(0, LARGEST_CHANGE_COUNT),
