@@ -59,6 +59,12 @@ export function createFiveWeekProfiles(): Record<number, DayProfile> {
     // A binge is followed by a light day.
     32: createHeavyProfile(48, 150, 55),
     25: createHeavyProfile(52, 180, 60),
-    0: createProfile(62, 70, 10),
+    0: {
+      ...createProfile(62, 70, 10),
+      longSessions: [
+        { startHour: 7.4, grade: 'neutral', minutes: 70 },
+        { startHour: 12.2, grade: 'neutral', minutes: 85 },
+      ],
+    },
   };
 }
