@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { createQueryStates } from '../support/queryStates';
 
 const openAppGrades = (app: AppDriver) => app.tapKeys('home:goals.title', 'appGrades:title');
 
@@ -15,8 +16,9 @@ async function regradeInstagram(app: AppDriver) {
   await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
-defineScreenshots('app-grades', {
-  list: { arrange: regradeInstagram },
+defineScreenshots('appGrades', {
+  default: { arrange: openAppGrades },
+  regraded: { arrange: regradeInstagram },
   picker: {
     async arrange(app) {
       await regradeInstagram(app);
@@ -24,5 +26,6 @@ defineScreenshots('app-grades', {
     },
   },
   'no-match': { arrange: (app) => searchApps(app, 'zzz') },
-  'long-name': { scenario: 'extreme-values', arrange: openAppGrades },
+  'extreme-values': { scenario: 'extreme-values', arrange: openAppGrades },
+  ...createQueryStates(openAppGrades),
 });

@@ -1,7 +1,13 @@
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { createQueryStates } from '../support/queryStates';
 
 const openPicker = (app: AppDriver) => app.tapKeys('home:statistics', 'statistics:apps.findApp');
+
+async function openTopApps(app: AppDriver) {
+  await app.tapKeys('home:statistics');
+  await app.getControl(/^YouTube/).waitFor();
+}
 
 async function searchApps(app: AppDriver, searchText: string) {
   await openPicker(app);
@@ -24,4 +30,5 @@ defineScreenshots('appTrend', {
     isFullHeight: true,
     arrange: openApp(/^(Wonderful|환상의).*30/),
   },
+  ...createQueryStates((app) => app.tap(/^YouTube/), openTopApps),
 });

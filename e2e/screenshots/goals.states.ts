@@ -7,7 +7,7 @@ async function typeUnlockLimit(app: AppDriver, text: string) {
 }
 
 defineScreenshots('goals', {
-  saved: { arrange: (app) => app.tapKeys('home:goals.title'), isFullHeight: true },
+  default: { arrange: (app) => app.tapKeys('home:goals.title'), isFullHeight: true },
   'invalid-without-permission': {
     arrange: async (app) => {
       await app.setPermission('overlay', false);

@@ -1,6 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
 import { dragChart, openIndexDetail } from '../support/charts';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { createQueryStates } from '../support/queryStates';
 
 const openAndDragTo = (fraction: number) => async (app: AppDriver) => {
   await openIndexDetail(app);
@@ -20,4 +21,5 @@ defineScreenshots('indexDetail', {
       await app.turnScreenOff(25 * 60);
     },
   },
+  ...createQueryStates(openIndexDetail),
 });

@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { createQueryStates } from '../support/queryStates';
 
 const MINUTES_PER_DAY = 1440;
 
@@ -12,7 +13,7 @@ async function openDay(app: AppDriver, dayOfMarch: number) {
 }
 
 defineScreenshots('streak', {
-  calendar: { arrange: openStreak, isFullHeight: true },
+  default: { arrange: openStreak, isFullHeight: true },
   'first-day': { scenario: 'first-day', arrange: openStreak, isFullHeight: true },
   'first-month': {
     isFullHeight: true,
@@ -30,4 +31,5 @@ defineScreenshots('streak', {
     },
   },
   celebration: { scenario: 'first-day', arrange: (app) => app.turnScreenOff(4 * MINUTES_PER_DAY) },
+  ...createQueryStates(openStreak),
 });
