@@ -6,6 +6,7 @@ import {
   describeHatch,
   describeIndexArea,
   describeIndexLine,
+  describePolyline,
   listAxisTicks,
 } from '../../src/theme/chartGeometry';
 
@@ -72,5 +73,12 @@ describe('describeBar', () => {
 describe('describeHatch', () => {
   it('cuts each line at the edges of the box', () => {
     expect(describeHatch({ x: 0, width: 4, topY: 0, bottomY: 10 }, 6)).toBe('M0 6L4 2M2 10L4 8');
+  });
+});
+
+describe('describePolyline', () => {
+  it('breaks the line at a null point', () => {
+    const points = [{ x: 0, y: 1 }, { x: 1, y: 2 }, null, { x: 3, y: 4 }];
+    expect(describePolyline(points)).toBe('M0 1L1 2M3 4');
   });
 });

@@ -11,10 +11,10 @@ import type { PermissionName } from '../../src/services/Permissions';
 const DEFAULT_DATE = '2026-03-19';
 const CONTROL_ROLES = ['button', 'link', 'radio', 'switch', 'tab', 'checkbox'] as const;
 
-/** Matches `text` anywhere in a string, also where the app put word joiners into Korean. */
+/** Matches `text` anywhere in a string, also where the app put word joiners or no-break spaces. */
 export function matchText(text: string): RegExp {
   const characters = [...text].map((character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'));
-  return new RegExp(characters.join('\\u2060?'));
+  return new RegExp(characters.join('\\u2060?').replaceAll(' ', '\\s'));
 }
 
 /** Drives the app, alone in its window, and the fake phone under it. */

@@ -1,9 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { joinKoreanWords } from '../i18n/markup';
+import { joinDurations, joinKoreanWords } from '../i18n/markup';
 import { useAppTheme } from '../theme/appTheme';
 import type { ColorToken } from '../theme/colors';
-import type { TypeRole } from '../theme/typography';
+import { MAX_FONT_SCALES, type TypeRole } from '../theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeRole;
@@ -12,7 +12,7 @@ export interface AppTextProps extends TextProps {
 }
 
 function joinWords(child: ReactNode): ReactNode {
-  return typeof child === 'string' ? joinKoreanWords(child) : child;
+  return typeof child === 'string' ? joinDurations(joinKoreanWords(child)) : child;
 }
 
 /** Gives screen readers Korean text without the word joiners that control its wrapping. */
@@ -34,6 +34,7 @@ export function AppText({
   return (
     <Text
       aria-label={getSpokenLabel(children)}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         typeScale[variant],

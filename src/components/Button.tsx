@@ -5,7 +5,7 @@ import type { ColorToken } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { MIN_HEIGHTS, RADII, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'filled' | 'tonal' | 'text' | 'destructive' | 'destructiveText';
@@ -57,11 +57,11 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={contentColor} />}
+      {icon && !isBusy && <InlineIcon name={icon} size={20} color={contentColor} />}
       <AppText variant="titleMedium" color={contentColor} isCentered style={styles.label}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color={contentColor} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} size={18} color={contentColor} />}
     </Touchable>
   );
 }
@@ -69,7 +69,8 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_HEIGHTS.touchTarget,
-    borderRadius: RADII.full,
+    // A pill with one line; a wrapped label keeps its corners clear.
+    borderRadius: RADII.extraLarge,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     flexDirection: 'row',
@@ -77,6 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  contained: { minHeight: MIN_HEIGHTS.button, paddingHorizontal: SPACING.xxl },
+  contained: { minHeight: MIN_HEIGHTS.button, paddingHorizontal: SPACING.xl },
   label: { flexShrink: 1 },
 });

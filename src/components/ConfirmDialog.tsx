@@ -50,21 +50,16 @@ export function ConfirmDialog({
             {message}
           </AppText>
           {children}
-          <View style={styles.actions}>
-            <Button
-              variant="destructive"
-              label={confirmLabel}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-            <Button
-              variant="text"
-              label={cancelLabel ?? t('cancel')}
-              isDisabled={isBusy}
-              onPress={onCancel}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+          <Button
+            variant="text"
+            label={cancelLabel ?? t('cancel')}
+            isDisabled={isBusy}
+            onPress={onCancel}
+          />
+        </View>
       </View>
     </Overlay>
   );
@@ -78,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.extraLarge,
     overflow: 'hidden',
   },
-  content: { padding: SPACING.xxl, paddingBottom: SPACING.md, gap: SPACING.md },
-  actions: { marginTop: SPACING.sm, gap: SPACING.xs },
+  content: { padding: SPACING.xxl, paddingBottom: SPACING.sm, gap: SPACING.md },
+  // Outside the scroll view, so that both stay visible below a long message.
+  actions: { paddingHorizontal: SPACING.xxl, paddingVertical: SPACING.md, gap: SPACING.xs },
 });

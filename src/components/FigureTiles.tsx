@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { Tile } from './Tile';
+import { useIsLargeText } from './useIsLargeText';
 
 /** The narrowest tile at a font scale of 1. Tiles wrap when they do not fit. */
 const MIN_TILE_WIDTH = 88;
@@ -15,6 +16,7 @@ export interface Figure {
 /** A row of summary figures, each above its label. */
 export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {figures.map(({ value, label }) => (
@@ -22,7 +24,11 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
           key={label}
           accessible
           aria-label={`${value} ${label}`}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          style={[
+            styles.tile,
+            { flexBasis: MIN_TILE_WIDTH * fontScale },
+            isLargeText && styles.wideTile,
+          ]}
         >
           <AppText variant="numericLarge">{value}</AppText>
           <AppText variant="labelMedium" color="onSurfaceVariant">
@@ -37,4 +43,11 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  wideTile: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
 });

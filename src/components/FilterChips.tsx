@@ -4,7 +4,7 @@ import { useAppTheme } from '../theme/appTheme';
 import { MIN_HEIGHTS, RADII, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 36;
@@ -31,7 +31,7 @@ export function FilterChips<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
           >
-            {isSelected && <Icon name="check" size={16} color="onPrimary" />}
+            {isSelected && <InlineIcon name="check" size={16} color="onPrimary" />}
             <AppText variant="labelLarge" color={isSelected ? 'onPrimary' : 'onSurface'}>
               {option.label}
             </AppText>
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
   },
 });

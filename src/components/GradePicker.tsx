@@ -58,12 +58,7 @@ export function GradePicker({
         <AppIcon packageId={app.packageId} label={app.label} size={48} />
         <View style={styles.titles}>
           <View style={styles.titleLine}>
-            <AppText
-              role="heading"
-              variant="titleLarge"
-              maxFontSizeMultiplier={1.5}
-              style={styles.title}
-            >
+            <AppText role="heading" variant="titleLarge" style={styles.title}>
               {app.label}
             </AppText>
             {app.isCustom && <CustomGradeTag />}

@@ -26,7 +26,7 @@ export function Glyph({ name, size, color }: GlyphProps): ReactElement {
   );
 }
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;

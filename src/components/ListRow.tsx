@@ -7,6 +7,7 @@ import { MIN_HEIGHTS, SPACING, TILE_PADDING } from '../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const ICON_SIZE = 24;
 
@@ -25,6 +26,10 @@ export interface ListRowProps extends Pick<
   /** Takes the position of `icon`: an `AppIcon`, for example. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A wide figure or chip. It ends the row, or with large text follows the subtitle. */
+  value?: ReactNode;
+  /** Ends a long title with an ellipsis, where the screen or the row's target shows it whole. */
+  isTitleTruncated?: boolean;
   hasChevron?: boolean;
   /** Draws a line above the row. */
   hasDivider?: boolean;
@@ -34,7 +39,7 @@ export interface ListRowProps extends Pick<
 
 /**
  * A row of a `Tile` with `isPadded={false}`. Its accessible name is the title and the subtitle;
- * pass `aria-label` when `trailing` or `titleAccessory` adds information.
+ * pass `aria-label` when `trailing`, `value` or `titleAccessory` adds information.
  */
 export function ListRow({
   title,
@@ -45,6 +50,8 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  value,
+  isTitleTruncated = false,
   hasChevron = false,
   hasDivider = false,
   isDisabled = false,
@@ -52,6 +59,8 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const maxTitleLineCount = isLargeText ? 3 : 2;
   const rowProps = {
     'aria-label': subtitle ? `${title}, ${subtitle}` : title,
     ...accessibilityProps,
@@ -74,6 +83,7 @@ export function ListRow({
           <AppText
             variant={titleVariant}
             color={isDisabled ? 'onSurfaceVariant' : color}
+            numberOfLines={isTitleTruncated ? maxTitleLineCount : undefined}
             style={styles.title}
           >
             {title}
@@ -85,7 +95,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && value ? <View style={styles.stackedValue}>{value}</View> : null}
       </View>
+      {!isLargeText && value}
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>
@@ -119,5 +131,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  stackedValue: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

@@ -4,7 +4,7 @@ import type { ColorToken } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { SPACING } from '../theme/layout';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 interface NoteLineProps {
   icon?: IconName;
@@ -20,7 +20,7 @@ export function NoteLine({
 }: NoteLineProps): ReactElement {
   return (
     <View style={[styles.line, styles.note]}>
-      <Icon name={icon} size={18} color={iconColor} />
+      <InlineIcon name={icon} size={18} color={iconColor} textVariant="labelMedium" />
       <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.text}>
         {children}
       </AppText>
@@ -32,7 +32,7 @@ export function NoteLine({
 export function ErrorLine({ children }: { children: string }): ReactElement {
   return (
     <View accessible role="alert" aria-live="polite" style={styles.line}>
-      <Icon name="alert-circle-outline" size={18} color="error" />
+      <InlineIcon name="alert-circle-outline" size={18} color="error" textVariant="bodySmall" />
       <AppText variant="bodySmall" color="error" style={styles.text}>
         {children}
       </AppText>

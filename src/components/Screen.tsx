@@ -1,20 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../theme/appTheme';
 import { GUTTER, SPACING, TILE_GAP } from '../theme/layout';
 import { ScreenHeader } from './ScreenHeader';
+import { useIsLargeText } from './useIsLargeText';
 
 /** Keeps lines readable on a tablet or an unfolded phone. */
 const MAX_CONTENT_WIDTH = 600;
-/** Above this font scale, a pinned footer would leave too little room for the content. */
-const MAX_PINNED_FONT_SCALE = 1.3;
 
 interface ScreenProps {
   /** Adds the standard header, with a back button. */
@@ -48,8 +41,8 @@ export function Screen({
   // The line above the footer shows that content continues beneath it.
   const footerLineColor =
     contentHeight > viewportHeight + SPACING.lg ? colors.outlineVariant : colors.background;
-  const { fontScale } = useWindowDimensions();
-  const isFooterInline = isScrollable && fontScale > MAX_PINNED_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const isFooterInline = isScrollable && isLargeText;
   const isFooterPinned = Boolean(footer) && !isFooterInline;
   const bottomInset = isFooterPinned ? 0 : insets.bottom;
   return (

@@ -12,13 +12,7 @@ export function ScreenHeader({ title }: { title: string }): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('back')} onPress={navigation.goBack} />
-      <AppText
-        role="heading"
-        aria-label={title}
-        variant="titleLarge"
-        maxFontSizeMultiplier={1.5}
-        style={styles.title}
-      >
+      <AppText role="heading" aria-label={title} variant="titleLarge" style={styles.title}>
         {title}
       </AppText>
     </View>

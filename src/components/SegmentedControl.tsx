@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string>({
             <AppText
               isCentered
               color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.35}
               style={isSelected && styles.selectedLabel}
             >
               {option.label}

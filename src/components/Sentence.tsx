@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { joinKoreanWords, splitEmphasis, stripEmphasis } from '../i18n/markup';
+import { joinKoreanWords, NO_BREAK_SPACE, splitEmphasis, stripEmphasis } from '../i18n/markup';
 import { useAppTheme } from '../theme/appTheme';
 import { FONT_FAMILIES } from '../theme/typography';
 import { AppText, getSpokenLabel, type AppTextProps } from './AppText';
-
-/** Heading type is already large, so it grows less than body text, as in Android's own scaling. */
-const MAX_FONT_SCALE = 1.5;
-/** Keeps a figure and its unit on one line. */
-const NO_BREAK_SPACE = '\u00a0';
 
 interface SentenceProps extends AppTextProps {
   /** A translated string whose key figures are in `<em>` tags. */
@@ -28,12 +23,7 @@ export function Sentence({
     fontFamily: fontFamily === FONT_FAMILIES.serif ? FONT_FAMILIES.serifMedium : fontFamily,
   };
   return (
-    <AppText
-      aria-label={getSpokenLabel(stripEmphasis(children))}
-      variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...textProps}
-    >
+    <AppText aria-label={getSpokenLabel(stripEmphasis(children))} variant={variant} {...textProps}>
       {splitEmphasis(joinKoreanWords(children)).map(({ text, isEmphasized }, segmentIndex) =>
         isEmphasized ? (
           <Text key={segmentIndex} style={emphasisStyle}>

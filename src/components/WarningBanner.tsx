@@ -4,7 +4,8 @@ import { useAppTheme } from '../theme/appTheme';
 import { RADII, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
+import { useIsLargeText } from './useIsLargeText';
 
 interface WarningBannerProps {
   message: string;
@@ -19,25 +20,30 @@ export function WarningBanner({
   onAction,
 }: WarningBannerProps): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const action = <Button variant="text" label={actionLabel} onPress={onAction} />;
   return (
     <View style={[styles.banner, { backgroundColor: colors.bandMidContainer }]}>
-      <Icon name="information-outline" size={20} color="bandMid" />
-      <AppText variant="bodySmall" style={styles.message}>
-        {message}
-      </AppText>
-      <Button variant="text" label={actionLabel} onPress={onAction} />
+      <View style={styles.line}>
+        <InlineIcon
+          name="information-outline"
+          size={20}
+          color="bandMid"
+          textVariant={isLargeText ? 'bodySmall' : undefined}
+        />
+        <AppText variant="bodySmall" style={styles.message}>
+          {message}
+        </AppText>
+        {!isLargeText && action}
+      </View>
+      {isLargeText && <View style={styles.stackedAction}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.medium,
-  },
-  message: { flex: 1 },
+  banner: { paddingLeft: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.medium },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedAction: { alignSelf: 'flex-end' },
+  message: { flex: 1, marginRight: SPACING.xs },
 });

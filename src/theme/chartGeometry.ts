@@ -41,6 +41,15 @@ function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
+/** Returns the SVG path through `points`, broken at each null. */
+export function describePolyline(points: readonly ({ x: number; y: number } | null)[]): string {
+  return points
+    .map((point, pointIndex) =>
+      point ? `${points[pointIndex - 1] ? 'L' : 'M'}${formatPoint(point.x, point.y)}` : '',
+    )
+    .join('');
+}
+
 /** Splits `samples`, which are in time order, at each minute that has no sample. */
 function splitAtGaps(samples: readonly LineSample[]): LineSample[][] {
   const runs: LineSample[][] = [];

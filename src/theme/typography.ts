@@ -39,6 +39,14 @@ const ENGLISH_TYPE_SCALE = {
 export type TypeRole = keyof typeof ENGLISH_TYPE_SCALE;
 export type TypeScale = Record<TypeRole, TypeStyle>;
 
+/** Type that is already large grows less than body text, as in Android's own scaling. */
+export const MAX_FONT_SCALES: Partial<Record<TypeRole, number>> = {
+  headlineLarge: 1.15,
+  headlineMedium: 1.5,
+  titleLarge: 1.5,
+  numericLarge: 1.5,
+};
+
 export const TYPE_SCALES: Record<Language, TypeScale> = {
   en: ENGLISH_TYPE_SCALE,
   ko: {

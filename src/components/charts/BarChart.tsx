@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
-import { AppText } from '../AppText';
 import { Tile } from '../Tile';
 import { isMissingBar, type BarChartModel } from './barChartModel';
 import { BAR_BASELINE_Y, BAR_PLOT_HEIGHT, BarPlot } from './BarPlot';
+import { BarReadout } from './BarReadout';
 import { ChartLegend } from './ChartLegend';
 import { ChartScrubber } from './ChartScrubber';
 
@@ -45,19 +45,7 @@ export function BarChart({ model, children }: BarChartProps): ReactElement {
 
   return (
     <Tile style={styles.tile}>
-      <View accessible>
-        <View style={styles.titleLine}>
-          <AppText variant="titleMedium" style={styles.title}>
-            {title}
-          </AppText>
-          <AppText variant="numericMedium" maxFontSizeMultiplier={1.5}>
-            {valueText}
-          </AppText>
-        </View>
-        <AppText variant="labelMedium" color="onSurfaceVariant">
-          {name}
-        </AppText>
-      </View>
+      <BarReadout title={title} name={name} valueText={valueText} />
       <ChartScrubber
         label={title}
         valueText={`${name}, ${valueText}`}
@@ -86,8 +74,6 @@ export function BarChart({ model, children }: BarChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { gap: SPACING.sm },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
   selection: { position: 'absolute', height: BAR_BASELINE_Y + 2, gap: 1 },
   pointer: {
     alignSelf: 'center',

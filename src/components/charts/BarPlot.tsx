@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useAppTheme } from '../../theme/appTheme';
-import { createLinearScale, describeBar } from '../../theme/chartGeometry';
+import { createLinearScale, describeBar, describePolyline } from '../../theme/chartGeometry';
 import { isMissingBar, type BarChartModel } from './barChartModel';
-import { Hatch, PlotText, ReferenceLine, ValueAxis } from './ChartAxes';
+import { DashedPath, Hatch, PlotText, ReferenceLine, ValueAxis } from './ChartAxes';
 import { LABEL_ROW_HEIGHT, VALUE_AXIS_WIDTH } from './plotLayout';
 
 const TOP_Y = 24;
@@ -14,8 +14,7 @@ const BAR_WIDTH_SHARE = 0.66;
 const MAX_BAR_RADIUS = 6;
 /** Keeps a small value visible. */
 const MIN_BAR_HEIGHT = 2;
-/** A label over a narrower column would overflow the plot at either end. */
-const MIN_CENTERED_COLUMN_WIDTH = 24;
+const BLANK_BAR_HEIGHT = 4;
 const VALUE_LABEL_OFFSET = 9;
 
 interface BarPlotProps {
@@ -31,15 +30,24 @@ export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps)
   const columnWidth = plotWidth / bars.length;
   const barWidth = columnWidth * BAR_WIDTH_SHARE;
 
+  const hasSparseLabels = bars.some(({ axisLabel }) => axisLabel === undefined);
   const getLabelPosition = (
     barIndex: number,
   ): { x: number; anchor: 'start' | 'middle' | 'end' } => {
-    if (columnWidth < MIN_CENTERED_COLUMN_WIDTH) {
+    // Dates and times are wider than a column, and would overflow the plot at either end.
+    if (hasSparseLabels) {
       if (barIndex === 0) return { x: 0, anchor: 'start' };
       if (barIndex === bars.length - 1) return { x: plotWidth, anchor: 'end' };
     }
     return { x: (barIndex + 0.5) * columnWidth, anchor: 'middle' };
   };
+  const averagePath = describePolyline(
+    bars.map(({ average }, barIndex) =>
+      typeof average === 'number'
+        ? { x: (barIndex + 0.5) * columnWidth, y: scaleY(average) }
+        : null,
+    ),
+  );
   const missingBoxes = bars.flatMap((bar, barIndex) =>
     isMissingBar(bar)
       ? { x: barIndex * columnWidth, width: columnWidth, topY: TOP_Y, bottomY: BAR_BASELINE_Y }
@@ -48,9 +56,14 @@ export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps)
 
   return (
     <Svg width={plotWidth + VALUE_AXIS_WIDTH} height={BAR_PLOT_HEIGHT}>
-      <ValueAxis ticks={ticks} scaleY={scaleY} plotWidth={plotWidth} />
+      {/* The top grid line would run through the labels of the tallest bars. */}
+      <ValueAxis
+        ticks={hasValueLabels ? ticks.slice(0, -1) : ticks}
+        scaleY={scaleY}
+        plotWidth={plotWidth}
+      />
       <Hatch boxes={missingBoxes} />
-      {bars.map(({ value, average, color, axisLabel }, barIndex) => {
+      {bars.map(({ value, isBlank, color, axisLabel }, barIndex) => {
         const centerX = (barIndex + 0.5) * columnWidth;
         const x = centerX - barWidth / 2;
         const topY = Math.min(scaleY(value ?? 0), BAR_BASELINE_Y - MIN_BAR_HEIGHT);
@@ -58,17 +71,12 @@ export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps)
         return (
           <G key={barIndex}>
             {value ? <Path d={describeBar(box, MAX_BAR_RADIUS)} fill={colors[color]} /> : null}
-            {average ? (
-              <Rect
-                x={x - 1}
-                y={scaleY(average) - 1.5}
-                width={barWidth + 2}
-                height={3}
-                rx={1.5}
-                fill={colors.onSurface}
-                stroke={colors.surface}
+            {isBlank && (
+              <Path
+                d={describeBar({ ...box, topY: BAR_BASELINE_Y - BLANK_BAR_HEIGHT }, MAX_BAR_RADIUS)}
+                fill={colors.track}
               />
-            ) : null}
+            )}
             {hasValueLabels && value !== null && (
               <PlotText x={centerX} centerY={topY - VALUE_LABEL_OFFSET} anchor="middle" isStrong>
                 {String(value)}
@@ -82,6 +90,7 @@ export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps)
           </G>
         );
       })}
+      {averagePath !== '' && <DashedPath path={averagePath} />}
       {typeof referenceValue === 'number' && (
         <ReferenceLine y={scaleY(referenceValue)} width={plotWidth} />
       )}

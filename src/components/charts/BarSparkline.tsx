@@ -4,8 +4,8 @@ import { useAppTheme } from '../../theme/appTheme';
 import { createLinearScale, describeBar } from '../../theme/chartGeometry';
 import type { ColorToken } from '../../theme/colors';
 
-const COLUMN_WIDTH = 3;
-const BAR_WIDTH = 2;
+const COLUMN_WIDTH = 2.6;
+const BAR_WIDTH = 1.7;
 const HEIGHT = 26;
 /** Tells a value of 0 from a missing one, which has no bar. */
 const MIN_BAR_HEIGHT = 1;

@@ -61,19 +61,19 @@ export function ValueAxis({ ticks, scaleY, plotWidth }: ValueAxisProps): ReactEl
   );
 }
 
-/** The dashed line of a floor, limit or average. */
-export function ReferenceLine({ y, width }: { y: number; width: number }): ReactElement {
+/** The dashed line of a floor, limit or average. Its filled gaps keep it visible over a bar. */
+export function DashedPath({ path }: { path: string }): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <Line
-      x2={width}
-      y1={y}
-      y2={y}
-      stroke={colors.onSurface}
-      strokeWidth={1.2}
-      strokeDasharray="3 3"
-    />
+    <G fill="none" strokeWidth={1.2}>
+      <Path d={path} stroke={colors.surface} />
+      <Path d={path} stroke={colors.onSurface} strokeDasharray="3 3" />
+    </G>
   );
+}
+
+export function ReferenceLine({ y, width }: { y: number; width: number }): ReactElement {
+  return <DashedPath path={`M0 ${y}H${width}`} />;
 }
 
 /** Marks `boxes` as having no data. */

@@ -3,11 +3,11 @@ import { BAND_TOKENS, type ColorToken } from '../../theme/colors';
 import type { LegendItem } from './ChartLegend';
 
 export interface ChartBar {
-  /** Null is hatched as missing, unless `isPending`. */
+  /** Null is hatched as missing, unless `isBlank`. */
   value: number | null;
-  /** The bar's time has not come yet. */
-  isPending?: boolean;
-  /** Drawn as a tick across the bar's column. */
+  /** The bar's time is before the first data or has not come yet. */
+  isBlank?: boolean;
+  /** Joined to its neighbours' by a dashed line. */
   average?: number | null;
   color: ColorToken;
   axisLabel?: string;
@@ -36,5 +36,5 @@ export function getIndexBarColor(balanceIndex: number): ColorToken {
 }
 
 export function isMissingBar(bar: ChartBar): boolean {
-  return bar.value === null && !bar.isPending;
+  return bar.value === null && !bar.isBlank;
 }

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { CustomGradeTag } from '../../components/CustomGradeTag';
 import { GradeChip } from '../../components/GradeChip';
@@ -8,9 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { useLanguage } from '../../store/useSettings';
 import type { GradedApp } from '../../store/appGrades';
 import { formatTodayUse } from './formatTodayUse';
-
-/** Above this font scale, a chip at the end of the row would leave the name too little width. */
-const MAX_TRAILING_CHIP_FONT_SCALE = 1.3;
 
 interface AppRowProps extends Pick<
   GradedApp,
@@ -30,8 +26,6 @@ export const AppRow = memo(function AppRow({
 }: AppRowProps): ReactElement {
   const { t } = useTranslation(['appGrades', 'common']);
   const todayUse = formatTodayUse(todayMs, useLanguage());
-  const isChipTrailing = useWindowDimensions().fontScale <= MAX_TRAILING_CHIP_FONT_SCALE;
-  const chip = <GradeChip grade={grade} />;
   return (
     <ListRow
       aria-label={[
@@ -42,15 +36,11 @@ export const AppRow = memo(function AppRow({
       ].join(', ')}
       accessibilityHint={t('rowHint')}
       title={label}
-      titleAccessory={
-        <>
-          {!isChipTrailing && chip}
-          {isCustom && <CustomGradeTag />}
-        </>
-      }
+      isTitleTruncated
+      titleAccessory={isCustom && <CustomGradeTag />}
       subtitle={todayUse}
       leading={<AppIcon packageId={packageId} label={label} />}
-      trailing={isChipTrailing && chip}
+      value={<GradeChip grade={grade} />}
       onPress={() => onPress(packageId)}
     />
   );

@@ -35,6 +35,7 @@ const AppRow = memo(function AppRow({
   return (
     <ListRow
       title={label}
+          isTitleTruncated
       subtitle={t('periodTotal', { duration, count: periodMin })}
       leading={<AppIcon packageId={packageId} label={label} />}
       onPress={() => onSelect(packageId)}
@@ -49,7 +50,7 @@ export function AppPicker({ onSelect }: AppPickerProps): ReactElement {
   const query = useDatabaseQuery(loadAppUsage);
   return (
     <>
-      <AppText role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="titleLarge">
         {t('choose')}
       </AppText>
       <AppSearchField query={searchText} onChange={setSearchText} />

@@ -57,6 +57,7 @@ export function AppTrendContent({ trendedApp, onChooseApp }: AppTrendContentProp
       <Tile isPadded={false}>
         <ListRow
           title={app.label}
+          isTitleTruncated
           subtitle={t('chooseAnother')}
           leading={<AppIcon packageId={app.packageId} label={app.label} />}
           trailing={<Icon name="chevron-down" />}

@@ -1,5 +1,5 @@
 import type { BarChartModel } from '../../components/charts/barChartModel';
-import { formatDayLabels } from '../../components/charts/dayBars';
+import { buildDayBars } from '../../components/charts/dayBars';
 import type { Language } from '../../domain/settings/settings';
 import { getDirection } from '../../domain/statistics/weekComparison';
 import { formatMinutes, formatRoundedMinutes } from '../../i18n/formatters';
@@ -28,19 +28,23 @@ export function formatTrendSentence({ app, trend }: TrendedApp, language: Langua
 export function buildTrendChart({ app, trend }: TrendedApp, language: Language): BarChartModel {
   const t = getTranslator(language, 'charts');
   const { days, averageMin } = trend;
-  return {
-    title: getTranslator(language, 'appTrend')('chartTitle'),
-    bars: days.map(({ date, minutes }, dayIndex) => ({
-      ...formatDayLabels(date, dayIndex, days.length, language),
+  const bars = buildDayBars(
+    days.map(({ date, minutes }) => ({
+      date,
       value: minutes,
       valueText: minutes === null ? t('noData') : formatMinutes(minutes, language),
       color: GRADE_TOKENS[app.grade],
     })),
+    language,
+  );
+  return {
+    title: getTranslator(language, 'appTrend')('chartTitle'),
+    bars,
     ticks: listAxisTicks(trend.maxMin, 'minutes'),
     referenceValue: averageMin || null,
     legend: averageMin
       ? [{ label: t('average', { value: formatMinutes(averageMin, language) }), swatch: 'dashes' }]
       : [],
-    defaultIndex: days.length - 1,
+    defaultIndex: bars.length - 1,
   };
 }

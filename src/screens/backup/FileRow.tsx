@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { SPACING } from '../../theme/layout';
 
 const BYTES_PER_KB = 1024;
@@ -16,18 +17,23 @@ interface FileRowProps {
 
 export function FileRow({ fileName, byteCount, trailing }: FileRowProps): ReactElement {
   const { t } = useTranslation('backup');
+  const isLargeText = useIsLargeText();
+  const action = trailing ? <View style={styles.trailing}>{trailing}</View> : null;
   return (
     <View style={styles.row}>
       <Icon name="file-lock-outline" />
-      <View accessible style={styles.texts}>
-        <AppText variant="bodyLarge">{fileName}</AppText>
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {byteCount < BYTES_PER_MB
-            ? t('size.kilobytes', { size: Math.ceil(byteCount / BYTES_PER_KB) })
-            : t('size.megabytes', { size: (byteCount / BYTES_PER_MB).toFixed(1) })}
-        </AppText>
+      <View style={styles.texts}>
+        <View accessible>
+          <AppText variant="bodyLarge">{fileName}</AppText>
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {byteCount < BYTES_PER_MB
+              ? t('size.kilobytes', { size: Math.ceil(byteCount / BYTES_PER_KB) })
+              : t('size.megabytes', { size: (byteCount / BYTES_PER_MB).toFixed(1) })}
+          </AppText>
+        </View>
+        {isLargeText && action}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {!isLargeText && action}
     </View>
   );
 }
@@ -36,5 +42,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
   // Cancels a text button's padding, so that its label aligns with the tile's content.
-  trailing: { marginHorizontal: -SPACING.md },
+  trailing: { flexDirection: 'row', marginHorizontal: -SPACING.md },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { SPACING } from '../../theme/layout';
 
 export function PasswordRule({ rule, isMet }: { rule: string; isMet: boolean }): ReactElement {
@@ -13,9 +13,10 @@ export function PasswordRule({ rule, isMet }: { rule: string; isMet: boolean }):
       aria-label={t(isMet ? 'rules.met' : 'rules.unmet', { rule })}
       style={styles.rule}
     >
-      <Icon
+      <InlineIcon
         name={isMet ? 'check' : 'circle-outline'}
         size={16}
+        textVariant="labelMedium"
         color={isMet ? 'primary' : 'outline'}
       />
       <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.text}>

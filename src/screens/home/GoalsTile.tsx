@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import type { GoalLimits } from '../../domain/goals/brokenGoals';
 import type { TodayTotals } from '../../domain/status';
 import { useLanguage } from '../../store/useSettings';
@@ -16,29 +17,34 @@ import { buildGoalBars, type GoalBar } from './goalBars';
 
 function GoalBarRow({ bar }: { bar: GoalBar }): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const remark = (
+    <View style={styles.remark}>
+      <AppText
+        variant="labelMedium"
+        color={bar.isBroken ? 'bandLow' : 'onSurfaceVariant'}
+        style={styles.remarkText}
+      >
+        {bar.remark}
+      </AppText>
+      {bar.isBroken && <InlineIcon name="alert-circle-outline" size={14} color="bandLow" />}
+    </View>
+  );
   return (
     <View style={styles.bar}>
       <View style={styles.line}>
         <View style={styles.words}>
-          <AppText>{bar.title}</AppText>
-          <View style={styles.remark}>
-            <AppText
-              variant="labelMedium"
-              color={bar.isBroken ? 'bandLow' : 'onSurfaceVariant'}
-              style={styles.remarkText}
-            >
-              {bar.remark}
-            </AppText>
-            {bar.isBroken && <Icon name="alert-circle-outline" size={14} color="bandLow" />}
-          </View>
+          <AppText maxFontSizeMultiplier={1.75}>{bar.title}</AppText>
+          {!isLargeText && remark}
         </View>
-        <AppText variant="numericMedium" style={styles.figure}>
+        <AppText variant="numericMedium" maxFontSizeMultiplier={1.5} style={styles.figure}>
           {bar.value}
           {bar.limit !== undefined && (
             <Text style={[styles.limit, { color: colors.onSurfaceVariant }]}>/{bar.limit}</Text>
           )}
         </AppText>
       </View>
+      {isLargeText && remark}
       <ProgressBar
         fraction={bar.fraction}
         tickFraction={bar.tickFraction}
@@ -78,7 +84,7 @@ export function GoalsTile({
             {onTrack}
           </AppText>
         </View>
-        <Icon name="chevron-right" size={20} />
+        <InlineIcon name="chevron-right" size={20} />
       </View>
       {bars.map((bar) => (
         <GoalBarRow key={bar.title} bar={bar} />

@@ -20,14 +20,18 @@ import { SPACING } from '../../theme/layout';
 import { FullyRestedHalo } from './FullyRestedHalo';
 import { useSceneScale } from './useSceneScale';
 
+/** Below this scene scale, the text inside the ring is a size smaller. */
+const MIN_FULL_TEXT_SCALE = 0.9;
+
 /** The ring does not grow with the font scale, so the text inside it barely can. */
 function RingText(textProps: AppTextProps): ReactElement {
+  const isSceneSmall = useSceneScale() < MIN_FULL_TEXT_SCALE;
   return (
     <AppText
-      variant="bodySmall"
+      variant={isSceneSmall ? 'labelMedium' : 'bodySmall'}
       color="onSurfaceVariant"
       isCentered
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={isSceneSmall ? 1 : 1.15}
       {...textProps}
     />
   );

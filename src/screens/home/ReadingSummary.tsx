@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Sentence } from '../../components/Sentence';
 import { Touchable } from '../../components/Touchable';
 import type { Reading } from '../../domain/status';
@@ -22,7 +22,7 @@ function ProgressChip({ label }: { label: string }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.chip, { backgroundColor: colors.primaryContainer }]}>
-      <Icon name="progress-clock" size={16} color="onPrimaryContainer" />
+      <InlineIcon name="progress-clock" size={16} color="onPrimaryContainer" />
       <AppText variant="labelMedium" color="onPrimaryContainer" style={styles.chipLabel}>
         {label}
       </AppText>
@@ -53,9 +53,10 @@ export function ReadingSummary({ reading }: { reading: Reading }): ReactElement 
       >
         <Sentence isCentered>{formatReasonMarkup(reading.reason, language)}</Sentence>
         <View style={styles.recovery}>
-          <Icon
+          <InlineIcon
             name={reading.recovery ? 'moon-waning-crescent' : 'check'}
             size={16}
+            textVariant="bodyMedium"
             color={reading.recovery ? 'rest' : 'bandHigh'}
           />
           <AppText color="onSurfaceVariant" style={styles.recoveryText}>

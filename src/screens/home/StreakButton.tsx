@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Touchable } from '../../components/Touchable';
 import { STAGE_GOAL_DAYS } from '../../domain/streak/stage';
 import type { Streak } from '../../domain/streak/streak';
@@ -38,11 +38,11 @@ export function StreakButton({ streak }: { streak: Streak }): ReactElement {
         </AppText>
         {hasShields && (
           <View style={styles.shields}>
-            <Icon name="shield" size={16} color="rest" />
+            <InlineIcon name="shield" size={16} color="rest" />
             <AppText variant="labelLarge">{streak.shields}</AppText>
           </View>
         )}
-        <Icon name="chevron-right" size={18} />
+        <InlineIcon name="chevron-right" size={18} />
       </View>
     </Touchable>
   );
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.full,
+    borderRadius: RADII.extraLarge,
   },
   label: { flexShrink: 1 },
   shields: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -1,5 +1,6 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RING_SIZE } from '../../components/IndexRing';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { GUTTER } from '../../theme/layout';
 
 const SCENE_HEIGHT = 340;
@@ -7,11 +8,14 @@ const SCENE_HEIGHT = 340;
 const OTHER_CONTENT_HEIGHT = 450;
 const MIN_SCALE = 0.75;
 
-/** Shrinks the scene so that Home fits without scrolling, down to `MIN_SCALE`. */
+/** Shrinks the scene so that Home fits without scrolling, which large text rules out. */
 export function useSceneScale(): number {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const heightScale = (height - insets.top - insets.bottom - OTHER_CONTENT_HEIGHT) / SCENE_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const heightScale = isLargeText
+    ? 1
+    : (height - insets.top - insets.bottom - OTHER_CONTENT_HEIGHT) / SCENE_HEIGHT;
   const widthScale = (width - 2 * GUTTER) / RING_SIZE;
   return Math.max(MIN_SCALE, Math.min(1, heightScale, widthScale));
 }

@@ -15,6 +15,7 @@ import { useLanguage } from '../../store/useSettings';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
 import { ACTIVITIES, ACTIVITY_TOKENS, MARKER_HEIGHTS } from './activityStyles';
+import { listGapRanges } from './gapRanges';
 import { IndexPlot } from './IndexPlot';
 import {
   createTimeScale,
@@ -45,7 +46,7 @@ export function IndexChart({ timeline, labelsByPackageId, floor }: IndexDetail):
   const { colors } = useAppTheme();
   const { clock } = useServices();
   const language = useLanguage();
-  const legend = useLegend(timeline.samples.length < WINDOW_MINUTES);
+  const legend = useLegend(useMemo(() => listGapRanges(timeline).length > 0, [timeline]));
   const { startMs, endMs } = timeline.range;
 
   // Null follows the newest minute as the window moves on.

@@ -5,7 +5,6 @@ import { Hatch, PlotText, ReferenceLine, ValueAxis } from '../../components/char
 import { INDEX_TICKS, VALUE_AXIS_WIDTH } from '../../components/charts/plotLayout';
 import type { TimeRange } from '../../domain/calendar/duration';
 import {
-  listMissingRanges,
   listShadedSpans,
   listTimeTicks,
   type IndexTimeline,
@@ -20,6 +19,7 @@ import {
   type Box,
 } from '../../theme/chartGeometry';
 import { ACTIVITIES, ACTIVITY_TOKENS, MARKER_HEIGHTS } from './activityStyles';
+import { listGapRanges } from './gapRanges';
 import {
   createTimeScale,
   INDEX_PLOT_HEIGHT,
@@ -90,7 +90,7 @@ export const IndexPlot = memo(function IndexPlot({
       })}
       <ValueAxis ticks={INDEX_TICKS} scaleY={scaleIndex} plotWidth={plotWidth} />
       <Hatch
-        boxes={listMissingRanges(timeline).map((range) => toBox(range, LINE_TOP_Y, LINE_BOTTOM_Y))}
+        boxes={listGapRanges(timeline).map((range) => toBox(range, LINE_TOP_Y, LINE_BOTTOM_Y))}
       />
       <ReferenceLine y={floorY} width={plotWidth} />
       <Path

@@ -7,6 +7,9 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../theme/layout';
 
+/** Shows that the import has started before it reports its first day. */
+const MIN_FRACTION = 0.08;
+
 export function FirstImportScreen({ fraction }: { fraction: number }): ReactElement {
   const { t } = useTranslation('onboarding');
   return (
@@ -17,7 +20,7 @@ export function FirstImportScreen({ fraction }: { fraction: number }): ReactElem
         message={t('firstImport.message')}
       >
         <View style={styles.progress}>
-          <ProgressBar fraction={fraction} label={t('firstImport.title')} />
+          <ProgressBar fraction={Math.max(MIN_FRACTION, fraction)} label={t('firstImport.title')} />
         </View>
       </MessageState>
     </Screen>

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Screen } from '../../components/Screen';
 import { Sentence } from '../../components/Sentence';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useSystemSettings } from '../../components/useSystemSettings';
 import type { PermissionName } from '../../services/Permissions';
 import { usePermissions } from '../../store/usePermissions';
@@ -35,7 +36,7 @@ function StepActions({
     return (
       <>
         <View accessible aria-live="polite" style={styles.granted}>
-          <Icon name="check-circle" size={20} color="bandHigh" />
+          <InlineIcon name="check-circle" size={20} color="bandHigh" />
           <AppText style={styles.grantedText}>{t(`${permission}.granted`)}</AppText>
         </View>
         <Button label={t('continue')} onPress={onContinue} />
@@ -73,18 +74,20 @@ export function PermissionStep({
 }: PermissionStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const isGranted = usePermissions().granted[permission];
+  const isShort = useIsShortScreen();
   const text = t(permission, { returnObjects: true });
   return (
     <Screen
       header={<StepHeader stepNumber={stepNumber} />}
       footer={<StepActions permission={permission} onContinue={onContinue} />}
     >
-      {illustration}
+      {/* On a short screen, the privacy promises of usage access need the room. */}
+      {!(isShort && permission === 'usageAccess') && illustration}
       <View style={styles.heading}>
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {t(permission === 'usageAccess' ? 'required' : 'optional')}
         </AppText>
-        <Sentence role="heading" variant="headlineLarge">
+        <Sentence role="heading" variant={isShort ? 'headlineMedium' : 'headlineLarge'}>
           {text.title}
         </Sentence>
       </View>

@@ -12,6 +12,8 @@ import { useAppTheme } from '../../theme/appTheme';
 import { EDGE_LIGHT_COLOR } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/layout';
 
+const MIN_PHONE_WIDTH = 76;
+
 export const EXAMPLE_INDEX = 72;
 const EXAMPLE_REASON = { kind: 'rest', minutes: 45, isContinuous: true, change: 11 } as const;
 
@@ -23,10 +25,14 @@ function Frame({ children }: { children: (mascotSize: number) => ReactNode }): R
       aria-hidden
       style={[
         styles.frame,
-        { height: isShort ? 156 : 228, backgroundColor: colors.primaryContainer },
+        {
+          height: isShort ? 128 : 228,
+          marginBottom: isShort ? 0 : SPACING.sm,
+          backgroundColor: colors.primaryContainer,
+        },
       ]}
     >
-      {children(isShort ? 84 : 136)}
+      {children(isShort ? 64 : 136)}
     </View>
   );
 }
@@ -104,7 +110,7 @@ export function EdgeLightIllustration(): ReactElement {
             style={[
               styles.phone,
               {
-                width: mascotSize * 0.94,
+                width: Math.max(MIN_PHONE_WIDTH, mascotSize * 0.94),
                 backgroundColor: colors.surface,
                 borderColor: colors.onSurface,
               },
@@ -120,12 +126,12 @@ export function EdgeLightIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADII.extraLarge, overflow: 'hidden', marginBottom: SPACING.sm },
+  frame: { borderRadius: RADII.extraLarge, overflow: 'hidden' },
   cardScene: {
     flex: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xl,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.md,
   },
   cardMascot: { alignSelf: 'center', zIndex: 1 },
   card: {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BarChart } from '../../components/charts/BarChart';
+import { EmptyBarChart } from '../../components/charts/EmptyBarChart';
 import { FilterChips } from '../../components/FilterChips';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sentence } from '../../components/Sentence';
@@ -22,6 +23,9 @@ export function MetricExplorer({ statistics }: { statistics: Statistics }): Reac
   const [metric, setMetric] = useState<Metric>('avgIndex');
   const currentHour = toLocalMoment(statistics.lastProcessedAtMs, clock).hour();
   const view = buildStatisticsView(viewName, { statistics, metric, currentHour, language });
+  const hasValues = view.chart.bars.some(
+    ({ value, average }) => (value ?? average ?? null) !== null,
+  );
   return (
     <>
       <SegmentedControl
@@ -37,7 +41,11 @@ export function MetricExplorer({ statistics }: { statistics: Statistics }): Reac
         onChange={setMetric}
       />
       <Sentence style={styles.sentence}>{view.sentence}</Sentence>
-      <BarChart key={viewName} model={view.chart} />
+      {hasValues ? (
+        <BarChart key={viewName} model={view.chart} />
+      ) : (
+        <EmptyBarChart model={view.chart} />
+      )}
     </>
   );
 }

@@ -1,26 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { BarSparkline } from '../../components/charts/BarSparkline';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Tile } from '../../components/Tile';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatMinutes } from '../../i18n/formatters';
 import type { TrendedApp } from '../../store/statistics';
 import { useLanguage } from '../../store/useSettings';
 import { GRADE_TOKENS } from '../../theme/colors';
 
-/** Above this, the row's text needs the sparkline's room. */
-const MAX_SPARKLINE_FONT_SCALE = 1.3;
-
 export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement {
   const { t } = useTranslation('statistics');
   const navigation = useNavigation();
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <SectionHeading>{t('apps.heading')}</SectionHeading>
@@ -29,6 +27,7 @@ export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement
           <ListRow
             key={packageId}
             title={label}
+            isTitleTruncated
             subtitle={t(trend.averageMin === null ? 'apps.today' : 'apps.perDay', {
               count: trend.averageMin ?? trend.todayMin,
               duration: formatMinutes(trend.averageMin ?? trend.todayMin, language),
@@ -36,7 +35,7 @@ export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement
             leading={<AppIcon packageId={packageId} label={label} />}
             trailing={
               trend.averageMin !== null &&
-              fontScale <= MAX_SPARKLINE_FONT_SCALE && (
+              !isLargeText && (
                 <BarSparkline
                   values={trend.days.map(({ minutes }) => minutes)}
                   color={GRADE_TOKENS[grade]}

@@ -1,6 +1,6 @@
 import type { BarChartModel, ChartBar } from '../../components/charts/barChartModel';
 import type { LegendItem } from '../../components/charts/ChartLegend';
-import { formatDayLabels } from '../../components/charts/dayBars';
+import { buildDayBars } from '../../components/charts/dayBars';
 import { DAYS_PER_WEEK } from '../../domain/reports/weeklyReport';
 import type { Language } from '../../domain/settings/settings';
 import {
@@ -103,7 +103,7 @@ function buildHourlyView(input: ViewInput): StatisticsView {
     const hours = `${formatHour(hour)}–${formatHour(hour + 1)}`;
     return {
       ...formatBarValue(value, metric, language),
-      ...(value === null && hour >= currentHour && { isPending: true, valueText: t('pending') }),
+      ...(value === null && hour >= currentHour && { isBlank: true, valueText: t('pending') }),
       average,
       axisLabel: hour % LABEL_INTERVAL_HOURS === 0 ? formatHour(hour) : undefined,
       name:
@@ -113,7 +113,7 @@ function buildHourlyView(input: ViewInput): StatisticsView {
     };
   });
   const averageLegend: LegendItem[] = averages.some((average) => average !== null)
-    ? [{ label: t('legend.hourAverage'), swatch: { color: 'onSurface', height: 2 } }]
+    ? [{ label: t('legend.hourAverage'), swatch: 'dashes' }]
     : [];
   return {
     sentence: formatTodaySentence(input),
@@ -130,10 +130,13 @@ function buildHourlyView(input: ViewInput): StatisticsView {
 function buildDailyView(input: ViewInput): StatisticsView {
   const { statistics, metric, language } = input;
   const { days } = statistics;
-  const bars = days.map(({ date, summary }, dayIndex) => ({
-    ...formatBarValue(summary?.[metric] ?? null, metric, language),
-    ...formatDayLabels(date, dayIndex, days.length, language),
-  }));
+  const bars = buildDayBars(
+    days.map(({ date, summary }) => ({
+      date,
+      ...formatBarValue(summary?.[metric] ?? null, metric, language),
+    })),
+    language,
+  );
   const values = bars.map(({ value }) => value);
   return {
     sentence: formatPeriodSentence(input),
@@ -141,7 +144,7 @@ function buildDailyView(input: ViewInput): StatisticsView {
       title: getTranslator(language, 'statistics')(`chartTitle.daily.${metric}`),
       bars,
       ...buildDailyAxis(input, values, true),
-      defaultIndex: days.length - 1,
+      defaultIndex: bars.length - 1,
     },
   };
 }
@@ -169,7 +172,7 @@ function buildWeekdayView(input: ViewInput): StatisticsView {
       title: t(`chartTitle.weekday.${metric}`),
       bars: values.map((value, weekdayIndex) => ({
         ...formatBarValue(value, metric, language),
-        ...(value === null && isFirstWeek && { isPending: true, valueText: t('pending') }),
+        ...(value === null && isFirstWeek && { isBlank: true, valueText: t('pending') }),
         axisLabel: formatWeekday(weekdayIndex, 'short', language),
         name: t('weekdayName', { weekday: formatWeekday(weekdayIndex, 'long', language) }),
       })),

@@ -41,13 +41,7 @@ export function CalendarTile({ month, onMonthChange }: CalendarTileProps): React
   return (
     <Tile isPadded={false}>
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="titleLarge"
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
+        <AppText role="heading" aria-live="polite" variant="titleLarge" style={styles.title}>
           {formatDate(monthStart, 'month', language)}
         </AppText>
         <IconButton

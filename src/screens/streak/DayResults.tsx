@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { NoteLine } from '../../components/NoteLine';
 import { Tile } from '../../components/Tile';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import type { DaySummary } from '../../domain/calendar/daySummary';
 import { getDayLimits, isFloorCarriedOver, listBrokenGoals } from '../../domain/goals/brokenGoals';
 import { GOAL_NAMES, type GoalName } from '../../domain/goals/goals';
@@ -19,6 +20,7 @@ export function DayResults({ day }: { day: DaySummary }): ReactElement {
   const { t } = useTranslation('streak');
   const { colors } = useAppTheme();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const limits = getDayLimits(day);
   const brokenGoals = listBrokenGoals(day, limits);
   const results = { floor: day.minIndex, managedMin: day.managedMin, unlocks: day.unlocks };
@@ -51,16 +53,10 @@ export function DayResults({ day }: { day: DaySummary }): ReactElement {
             color={isBroken ? 'bandLow' : 'primary'}
           />
         }
-        trailing={
-          <View style={styles.result}>
-            <AppText variant="numericMedium" maxFontSizeMultiplier={1.3}>
-              {result}
-            </AppText>
-            <AppText
-              variant="labelMedium"
-              color={isBroken ? 'bandLow' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={1.3}
-            >
+        value={
+          <View style={!isLargeText && styles.result}>
+            <AppText variant="numericMedium">{result}</AppText>
+            <AppText variant="labelMedium" color={isBroken ? 'bandLow' : 'onSurfaceVariant'}>
               {verdict}
             </AppText>
           </View>

@@ -39,7 +39,7 @@ export function DaySheet({
       <View style={styles.header}>
         <DayMark kind={mark} size={44} date={date} />
         <View style={styles.titles}>
-          <AppText role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
+          <AppText role="heading" variant="titleLarge">
             {title}
           </AppText>
           <AppText variant="bodySmall" color="onSurfaceVariant">

@@ -9,6 +9,7 @@ import { DAYS_PER_WEEK, type CalendarDay } from '../../domain/streak/streakCalen
 import { formatDate, formatWeekday } from '../../i18n/formatters';
 import { useLanguage } from '../../store/useSettings';
 import { MIN_HEIGHTS, RADII, SPACING } from '../../theme/layout';
+import { useCalendarMargin } from './useCalendarMargin';
 
 const MARK_SIZE = 38;
 
@@ -41,8 +42,9 @@ interface MonthGridProps {
 
 export function MonthGrid({ weeks, onSelect }: MonthGridProps): ReactElement {
   const language = useLanguage();
+  const paddingHorizontal = Math.max(0, useCalendarMargin());
   return (
-    <View style={styles.grid}>
+    <View style={{ paddingHorizontal }}>
       <View aria-hidden style={styles.week}>
         {Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) => (
           <AppText
@@ -68,8 +70,6 @@ export function MonthGrid({ weeks, onSelect }: MonthGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The narrow padding leaves the cells as wide as a 360 dp screen allows.
-  grid: { paddingHorizontal: 6 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, marginBottom: SPACING.xs },
   cell: {

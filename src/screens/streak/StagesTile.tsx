@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Mascot } from '../../components/mascot/Mascot';
 import { MascotSilhouette } from '../../components/mascot/MascotSilhouette';
 import { Tile } from '../../components/Tile';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { getStage, STAGE_GOAL_DAYS, STAGES, type Stage } from '../../domain/streak/stage';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
@@ -20,6 +21,7 @@ interface StageItemProps {
 function StageItem({ stage, totalGoalDays }: StageItemProps): ReactElement {
   const { t } = useTranslation('streak');
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const name = t(`stageName.${stage}`);
   const goalDays = STAGE_GOAL_DAYS[stage];
   const isReached = totalGoalDays >= goalDays;
@@ -29,14 +31,18 @@ function StageItem({ stage, totalGoalDays }: StageItemProps): ReactElement {
     <View
       accessible
       aria-label={isReached ? reachedLabel : t('stages.upcoming', { stage: name, goalDays })}
-      style={[styles.stage, isCurrent && { backgroundColor: colors.primaryContainer }]}
+      style={[
+        styles.stage,
+        isLargeText && styles.wideStage,
+        isCurrent && { backgroundColor: colors.primaryContainer },
+      ]}
     >
       {isReached ? (
         <Mascot stage={stage} band="high" size={MASCOT_SIZE} />
       ) : (
         <MascotSilhouette stage={stage} size={MASCOT_SIZE} />
       )}
-      <AppText variant="labelMedium" style={styles.caption}>
+      <AppText variant="labelMedium" maxFontSizeMultiplier={1.75} style={styles.caption}>
         {name}
       </AppText>
       <View style={styles.goalDays}>
@@ -71,7 +77,12 @@ export function StagesTile({ totalGoalDays }: { totalGoalDays: number }): ReactE
 }
 
 const styles = StyleSheet.create({
-  stages: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  stages: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.sm,
+  },
   stage: {
     flexGrow: 1,
     minWidth: 58,
@@ -81,6 +92,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     borderRadius: RADII.medium,
   },
+  wideStage: { flexGrow: 0, minWidth: '33%' },
   caption: { fontSize: 12, lineHeight: 18 },
   goalDays: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -11,7 +11,6 @@ export function Quantity({ children }: { children: string }): ReactElement {
     <AppText
       variant="bodySmall"
       color="onSurfaceVariant"
-      maxFontSizeMultiplier={1.3}
       style={{ lineHeight: typeScale.numericMedium.lineHeight }}
     >
       {children.split(/(\d+)/).map((part, partIndex) => (

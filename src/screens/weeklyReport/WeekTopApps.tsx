@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Tile } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatDuration } from '../../i18n/formatters';
 import { useLanguage } from '../../store/useSettings';
 import type { ReportDetail } from '../../store/weeklyReports';
@@ -20,6 +21,7 @@ export function WeekTopApps({ topApps }: Pick<ReportDetail, 'topApps'>): ReactEl
   const { t } = useTranslation(['reports', 'common']);
   const navigation = useNavigation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const maxMinutes = Math.max(1, ...topApps.map(({ minutes }) => minutes));
   return (
     <>
@@ -37,7 +39,7 @@ export function WeekTopApps({ topApps }: Pick<ReportDetail, 'topApps'>): ReactEl
             >
               <AppIcon packageId={packageId} label={label} />
               <View style={styles.content}>
-                <View style={styles.line}>
+                <View style={!isLargeText && styles.line}>
                   <View style={styles.name}>
                     <AppText variant="bodyLarge" style={styles.label}>
                       {label}
@@ -67,11 +69,12 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: '100%' },
 });

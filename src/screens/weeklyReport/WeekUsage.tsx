@@ -30,7 +30,7 @@ export function WeekUsage({
               title={title}
               subtitle={comparison}
               aria-label={[title, total, comparison].join(', ')}
-              trailing={<Quantity>{total}</Quantity>}
+              value={<Quantity>{total}</Quantity>}
             />
           );
         })}
