@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/AppThemeProvider';
+import { ReducedMotionProvider } from './src/components/reducedMotion';
 import { ToastHost } from './src/components/toast';
 import { i18n } from './src/i18n/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -26,10 +27,12 @@ export function App({ services }: { services: Services }): ReactElement {
           <AppStoresContext value={stores}>
             <I18nextProvider i18n={i18n}>
               <AppThemeProvider>
-                <RenderErrorBoundary>
-                  <RootNavigator />
-                </RenderErrorBoundary>
-                <ToastHost />
+                <ReducedMotionProvider>
+                  <RenderErrorBoundary>
+                    <RootNavigator />
+                  </RenderErrorBoundary>
+                  <ToastHost />
+                </ReducedMotionProvider>
               </AppThemeProvider>
             </I18nextProvider>
           </AppStoresContext>

@@ -82,12 +82,14 @@ const config: ExpoConfig = {
     './plugins/withBuildTypes.ts',
     './plugins/withDataExtractionRules.ts',
     './plugins/withMinimalManifest.ts',
+    './plugins/withNightModeSync.ts',
     ['./plugins/withDefaultStrings.ts', SYSTEM_STRINGS.en],
     ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     // The widget reads the same copies, so its plugin lists no fonts.
     ['expo-font', { fonts: FONT_NAMES.map((name) => `./assets/fonts/${name}.ttf`) }],
-    'expo-localization',
+    // A phone set to a right-to-left language shows English, so its layout must not be mirrored.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: PRIMARY_COLOR }],
     [
       'expo-splash-screen',

@@ -20,6 +20,8 @@ const RELEASE_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
 
+const MAIN_ACTIVITY_PATH = 'src/main/java/app/dorong/MainActivity.kt';
+
 let projectDirectory: string;
 let appDirectory: string;
 let appManifest;
@@ -163,16 +165,33 @@ describe('build types', () => {
 
   it('gives the same files when prebuild runs over its own output', () => {
     const readFiles = () =>
-      ['build.gradle', 'src/main/AndroidManifest.xml', 'src/debug/AndroidManifest.xml'].map(
-        (name) => readText(appDirectory, name).split('\n').sort(),
-      );
+      [
+        'build.gradle',
+        'src/main/AndroidManifest.xml',
+        'src/debug/AndroidManifest.xml',
+        MAIN_ACTIVITY_PATH,
+      ].map((name) => readText(appDirectory, name).split('\n').sort());
     const firstFiles = readFiles();
     runPrebuild(projectDirectory, '--no-clean');
     expect(readFiles()).toEqual(firstFiles);
   });
 });
 
+describe('main activity', () => {
+  it.each([
+    ['refreshes the colour scheme on resume', 'reactHost?.onConfigurationChanged(this)'],
+    ['restyles the navigation bar for a new night mode', 'isAppearanceLightNavigationBars'],
+  ])('%s', (_behaviour, expectedCode) => {
+    expect(readText(appDirectory, MAIN_ACTIVITY_PATH)).toContain(expectedCode);
+  });
+});
+
 describe('resources', () => {
+  it('turns right-to-left layout off', async () => {
+    const strings = await readResourceValues('values/strings.xml', 'string');
+    expect(strings.ExpoLocalization_supportsRTL).toBe('false');
+  });
+
   it('names the app Dorong, and 도롱 in Korean', async () => {
     expect((await readResourceValues('values/strings.xml', 'string')).app_name).toBe('Dorong');
     expect((await readResourceValues('values-b+ko/strings.xml', 'string')).app_name).toBe('"도롱"');

@@ -1,23 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
-import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { getDrawing } from '../../src/components/mascot/drawings/getDrawing';
 import { Mascot } from '../../src/components/mascot/Mascot';
+import { useIsMotionReduced } from '../../src/components/reducedMotion';
 import { STAGES } from '../../src/domain/streak/stage';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
+jest.mock('../../src/components/reducedMotion');
 
 const BANDS = ['low', 'mid', 'high'] as const;
 const HALF_TAIL_PERIOD_MS = 1600;
 
 async function measureTailDegrees({ isFocused = true, isMotionReduced = false }) {
   jest.mocked(useIsFocused).mockReturnValue(isFocused);
-  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+  jest.mocked(useIsMotionReduced).mockReturnValue(isMotionReduced);
   render(<Mascot stage="adult" band="high" size={200} isAnimated />);
   await act(() => jest.advanceTimersByTimeAsync(HALF_TAIL_PERIOD_MS));
   const tailLayer = screen.UNSAFE_root.find((node) => node.props.motion?.name === 'tail');

@@ -1,20 +1,39 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { HOME_LINK } from '../../src/domain/outputs/homeLink';
+import { openHomeLink } from '../support/androidEvents';
 import { createOutputPhone } from '../support/createOutputPhone';
-import { flushApp, pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
+
+beforeEach(async () => {
+  jest.mocked(Linking.addEventListener).mockClear();
+  await renderApp(await createOutputPhone());
+});
 
 it('returns to Home when the widget’s link opens the running app', async () => {
-  await renderApp(await createOutputPhone());
   await pressButton('Settings');
-  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 
-  act(() => {
-    jest
-      .mocked(Linking.addEventListener)
-      .mock.calls.forEach(([, listener]) => listener({ url: HOME_LINK }));
+  await openHomeLink();
+
+  expect(screen.getByRole('heading', { name: 'Dorong' })).toBeOnTheScreen();
+});
+
+describe('with unsaved goals under another screen', () => {
+  beforeEach(async () => {
+    await pressButton(/^Today’s goals/);
+    await pressButton('Increase Unlocks');
+    await pressButton(/^App grades/);
+    await openHomeLink();
   });
-  await flushApp();
 
-  expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
+  it('shows the goals when the user keeps editing', async () => {
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('button', { name: 'Save goals' })).toBeOnTheScreen();
+  });
+
+  it('returns to Home when the user discards them', async () => {
+    await pressButton(/^Discard/);
+
+    expect(screen.getByRole('heading', { name: 'Dorong' })).toBeOnTheScreen();
+  });
 });

@@ -10,6 +10,7 @@ import { FakeDocuments } from './FakeDocuments';
 import { FakeEdgeLight } from './FakeEdgeLight';
 import { FakeFlagCache } from './FakeFlagCache';
 import { FakeKeyStore } from './FakeKeyStore';
+import { FakeNativeTheme } from './FakeNativeTheme';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePermissions } from './FakePermissions';
 import { FakeStatusService } from './FakeStatusService';
@@ -28,6 +29,7 @@ export interface FakeServices<Driver extends DatabaseDriver = SqlJsDriver> exten
   edgeLight: FakeEdgeLight;
   flagCache: FakeFlagCache;
   keyStore: FakeKeyStore;
+  nativeTheme: FakeNativeTheme;
   notifier: FakeNotifier;
   permissions: FakePermissions;
   statusService: FakeStatusService;
@@ -64,6 +66,7 @@ export function createFakeServices<Driver extends DatabaseDriver>({
     edgeLight: new FakeEdgeLight(permissions),
     flagCache: new FakeFlagCache(),
     keyStore,
+    nativeTheme: new FakeNativeTheme(),
     notifier: new FakeNotifier(),
     packagePresets: PACKAGE_PRESETS,
     permissions,

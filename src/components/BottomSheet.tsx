@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../theme/appTheme';
 import { GUTTER, RADII, SPACING } from '../theme/layout';
@@ -26,7 +26,9 @@ export function BottomSheet({
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACING.md }];
   return (
     <Overlay isVisible={isVisible} position="bottom" onDismiss={onDismiss}>
-      <View
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         aria-label={label}
         style={[styles.sheet, !isScrollable && styles.fill, { backgroundColor: colors.surface }]}
       >
@@ -44,7 +46,7 @@ export function BottomSheet({
         ) : (
           <View style={[contentStyle, styles.fill]}>{children}</View>
         )}
-      </View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }

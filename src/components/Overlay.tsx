@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM } from '../theme/colors';
 import { SPACING } from '../theme/layout';
 import { TRANSITION_MS } from '../theme/motion';
+import { useIsMotionReduced } from './reducedMotion';
 
 export interface OverlayProps {
   isVisible: boolean;
@@ -20,21 +20,32 @@ export function Overlay({ isVisible, onDismiss, position, children }: OverlayPro
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   // react-native-modal replaces a duration of 0 with its default.
-  const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
+  const durationMs = useIsMotionReduced() ? 1 : TRANSITION_MS;
   const isSheet = position === 'bottom';
   return (
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
+      onModalWillShow={() => Keyboard.dismiss()}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={SCRIM.color}
+      // The default backdrop is a button without a name, on which TalkBack would start.
+      customBackdrop={
+        <Pressable
+          testID="scrim"
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          onPress={onDismiss}
+          style={styles.scrim}
+        />
+      }
       backdropOpacity={SCRIM.opacity}
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
       style={[
@@ -52,5 +63,6 @@ export function Overlay({ isVisible, onDismiss, position, children }: OverlayPro
 
 const styles = StyleSheet.create({
   modal: { margin: 0, alignItems: 'center' },
+  scrim: { flex: 1, backgroundColor: SCRIM.color },
   sheet: { justifyContent: 'flex-end' },
 });

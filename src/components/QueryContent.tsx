@@ -13,7 +13,9 @@ export function LoadingState(): ReactElement {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      // ActivityIndicator passes its props straight to the native view, which has no aria-label.
+      accessible
+      accessibilityLabel={t('loading')}
       size="large"
       color={colors.primary}
       style={styles.spinner}

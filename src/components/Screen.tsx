@@ -49,6 +49,8 @@ export function Screen({
     // An edge-to-edge window is not resized for the keyboard, so the padding is needed on Android.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the navigation bar, whose inset the content already has.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.column, insetStyle]}>

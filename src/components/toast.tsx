@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { i18n } from '../i18n/i18n';
@@ -11,11 +10,14 @@ import { GUTTER, MIN_HEIGHTS, RADII, SPACING } from '../theme/layout';
 import { TRANSITION_MS } from '../theme/motion';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsMotionReduced } from './reducedMotion';
 
 /** Clears a screen's pinned footer button. */
 const BOTTOM_OFFSET = MIN_HEIGHTS.button + SPACING.xxl;
 
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  // The library avoids the keyboard only on iOS.
+  Keyboard.dismiss();
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -45,7 +47,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const duration = useReducedMotion() ? 0 : TRANSITION_MS;
+  const duration = useIsMotionReduced() ? 0 : TRANSITION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}

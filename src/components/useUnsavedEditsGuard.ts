@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConfirmDialogProps } from './ConfirmDialog';
@@ -10,8 +16,13 @@ import type { ConfirmDialogProps } from './ConfirmDialog';
 export function useUnsavedEditsGuard(hasUnsavedEdits: boolean): ConfirmDialogProps {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedEdits, ({ data }) => setPendingAction(data.action));
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    // The widget's link can arrive under a later screen; Android detaches a covered screen's dialog.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setPendingAction(data.action);
+  });
   return {
     isVisible: pendingAction !== null,
     title: t('unsavedEdits.title'),

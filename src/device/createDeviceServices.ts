@@ -13,6 +13,7 @@ import { documents } from './documents';
 import { edgeLight } from './edgeLight';
 import { flagCache } from './flagCache';
 import { keyStore } from './keyStore';
+import { nativeTheme } from './nativeTheme';
 import { permissions } from './permissions';
 import { usageSource } from './usageSource';
 import { widgetHost } from './widgetHost';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     documents,
     edgeLight,
     flagCache,
+    nativeTheme,
     notifier: createNotifier(),
     packagePresets: PACKAGE_PRESETS,
     permissions,

@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useIsMotionReduced } from '../components/reducedMotion';
 import { AppGradesScreen } from '../screens/appGrades/AppGradesScreen';
 import { AppTrendScreen } from '../screens/appTrend/AppTrendScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
@@ -50,7 +50,7 @@ function selectPhase({
 export function RootNavigator(): ReactElement {
   const phase = useStatusStore(selectPhase);
   const { colors, dark } = useAppTheme();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useHomeLink(navigationRef);
   const theme = useMemo(

@@ -8,6 +8,7 @@ import type { DeviceInfo } from './DeviceInfo';
 import type { Documents } from './Documents';
 import type { EdgeLight } from './EdgeLight';
 import type { FlagCache } from './FlagCache';
+import type { NativeTheme } from './NativeTheme';
 import type { Notifier } from './Notifier';
 import type { Permissions } from './Permissions';
 import type { StatusService } from './StatusService';
@@ -25,6 +26,7 @@ export interface Services {
   documents: Documents;
   edgeLight: EdgeLight;
   flagCache: FlagCache;
+  nativeTheme: NativeTheme;
   notifier: Notifier;
   packagePresets: PackagePresets;
   permissions: Permissions;

@@ -24,10 +24,15 @@ export function useAppStores(): AppStores {
   return stores;
 }
 
+/** Outlives an activity, so that the next one draws its first frame in the user's theme. */
+const settingsStoresByServices = new WeakMap<Services, StoreApi<SettingsState>>();
+
 export function createAppStores(services: Services): AppStores {
+  const settingsStore = settingsStoresByServices.get(services) ?? createSettingsStore(services);
+  settingsStoresByServices.set(services, settingsStore);
   return {
     permissionsStore: createPermissionsStore(services),
-    settingsStore: createSettingsStore(services),
+    settingsStore,
     statusStore: createStatusStore(services),
   };
 }

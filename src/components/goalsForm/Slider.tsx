@@ -8,8 +8,8 @@ import { AppText } from '../AppText';
 
 /** Includes the border that separates the thumb from the track. */
 const THUMB_SIZE = 32;
-/** A drag must travel this far sideways to start, so that a vertical one scrolls the screen. */
-const DRAG_THRESHOLD = 4;
+/** A drag belongs to the axis on which it first travels this far, so a scroll changes no value. */
+const DRAG_THRESHOLD = 8;
 
 interface SliderProps {
   label: string;
@@ -33,10 +33,11 @@ export function Slider({ label, range, value, onChange }: SliderProps): ReactEle
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onBegin(() => setIsDragging(true))
       .onUpdate(selectPosition)
       .onFinalize(() => setIsDragging(false)),
-    Gesture.Tap().runOnJS(true).onStart(selectPosition),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectPosition),
   );
 
   return (

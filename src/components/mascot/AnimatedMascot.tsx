@@ -6,7 +6,6 @@ import Animated, {
   FadeOut,
   LayoutAnimationConfig,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withSequence,
   withSpring,
@@ -14,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Band } from '../../domain/balance/balanceIndex';
 import type { Stage } from '../../domain/streak/stage';
+import { useIsMotionReduced } from '../reducedMotion';
 import { getDrawing } from './drawings/getDrawing';
 import { MovingLayer } from './MovingLayer';
 import { ShapeCanvas } from './ShapeCanvas';
@@ -29,7 +29,7 @@ interface AnimatedMascotProps {
 
 export function AnimatedMascot({ stage, band, size }: AnimatedMascotProps): ReactElement {
   const isFocused = useIsFocused();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const isPlaying = isFocused && !isMotionReduced;
   const scale = useSharedValue(1);
   const previousStageRef = useRef(stage);

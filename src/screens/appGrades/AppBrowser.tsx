@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppSearchField } from '../../components/AppSearchField';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/FilterChips';
@@ -27,7 +27,6 @@ export function AppBrowser({ apps }: { apps: GradedApp[] }): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   const openPicker = useCallback((packageId: string) => {
-    Keyboard.dismiss();
     setSelectedPackageId(packageId);
     setIsPickerVisible(true);
   }, []);

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { MascotPond } from '../../components/mascot/MascotPond';
+import { useIsMotionReduced } from '../../components/reducedMotion';
 import { Sentence } from '../../components/Sentence';
 import { showSaveError } from '../../components/toast';
 import { getStage, isLaterStage, type Stage } from '../../domain/streak/stage';
@@ -24,7 +24,7 @@ interface GrowingMascotProps {
 }
 
 function GrowingMascot({ previousStage, stage }: GrowingMascotProps): ReactElement {
-  const [hasGrown, setHasGrown] = useState(useReducedMotion());
+  const [hasGrown, setHasGrown] = useState(useIsMotionReduced());
   useEffect(() => {
     const timer = setTimeout(() => setHasGrown(true), GROWTH_DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,8 @@ const MIN_FRACTION = 0.08;
 
 export function FirstImportScreen({ fraction }: { fraction: number }): ReactElement {
   const { t } = useTranslation('onboarding');
+  // The import cannot be cancelled, so Back does nothing.
+  usePreventRemove(true, () => undefined);
   return (
     <Screen>
       <MessageState

@@ -17,7 +17,7 @@ export function GoalsSetupScreen(): ReactElement {
   const { completeOnboarding } = useGoalActions();
   const { control, handleSubmit, formState } = useGoalsForm();
   const [importedFraction, setImportedFraction] = useState(0);
-  const discardDialog = useUnsavedEditsGuard(formState.isDirty);
+  const discardDialog = useUnsavedEditsGuard(formState.isDirty && !formState.isSubmitting);
   const submit = handleSubmit((values) =>
     completeOnboarding(values, setImportedFraction).catch(showSaveError),
   );

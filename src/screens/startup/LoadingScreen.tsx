@@ -1,21 +1,24 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { LoadingState } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 
 /** A longer wait means that a background catch-up holds the database. */
 const SPLASH_TIMEOUT_MS = 1500;
 
-/** Waits behind the splash screen for the stored status, and replaces it only after a timeout. */
+/**
+ * Waits for the stored status, behind the splash screen until the timeout. Only the first activity
+ * of a process keeps its splash screen, so the spinner waits for the timeout too.
+ */
 export function LoadingScreen(): ReactElement {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(hideSplashScreen, SPLASH_TIMEOUT_MS);
+    const timer = setTimeout(() => {
+      setHasTimedOut(true);
+      hideSplashScreen();
+    }, SPLASH_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  return (
-    <Screen>
-      <LoadingState />
-    </Screen>
-  );
+  return <Screen>{hasTimedOut && <LoadingState />}</Screen>;
 }

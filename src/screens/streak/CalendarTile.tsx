@@ -41,7 +41,13 @@ export function CalendarTile({ month, onMonthChange }: CalendarTileProps): React
   return (
     <Tile isPadded={false}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="titleLarge" style={styles.title}>
+        <AppText
+          role="heading"
+          // Text, unlike View, ignores aria-live.
+          accessibilityLiveRegion="polite"
+          variant="titleLarge"
+          style={styles.title}
+        >
           {formatDate(monthStart, 'month', language)}
         </AppText>
         <IconButton
