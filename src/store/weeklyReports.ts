@@ -6,6 +6,7 @@ import { addDays, getWeekStart, listDates, type LocalDate } from '../domain/cale
 import {
   DAYS_PER_WEEK,
   summarizeWeek,
+  type ReportSummary,
   type WeeklyReport,
   type WeekTotals,
 } from '../domain/reports/weeklyReport';
@@ -18,7 +19,7 @@ export const REPORT_PAGE_SIZE = 12;
 
 export interface ReportList {
   /** Newest first. */
-  reports: WeeklyReport[];
+  reports: ReportSummary[];
   hasMore: boolean;
   /** The Monday of the open day. Null before the first run. */
   currentWeekStart: LocalDate | null;

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../domain/calendar/localDate';
-import type { WeeklyReport } from '../../domain/reports/weeklyReport';
+import type { ReportSummary, WeeklyReport } from '../../domain/reports/weeklyReport';
 import type { SqlConnection } from '../../services/Database';
 import { saveEntities, selectEntities } from '../table';
 import { TABLES } from '../tables';
@@ -9,8 +9,12 @@ export function saveWeeklyReport(sql: SqlConnection, report: WeeklyReport): Prom
 }
 
 /** Returns at most `limit` reports, newest first. */
-export function listNewestReports(sql: SqlConnection, limit: number): Promise<WeeklyReport[]> {
-  return selectEntities(sql, TABLES.weeklyReports, 'ORDER BY weekStart DESC LIMIT ?', [limit]);
+export function listNewestReports(sql: SqlConnection, limit: number): Promise<ReportSummary[]> {
+  return sql.selectRows(
+    `SELECT weekStart, dayCount, avgIndex, daysMet, prevAvgIndex FROM weekly_reports
+     ORDER BY weekStart DESC LIMIT ?`,
+    [limit],
+  );
 }
 
 export async function findWeeklyReport(

@@ -31,6 +31,12 @@ export const weeklyReportSchema = weekTotalsSchema.extend({
 });
 export type WeeklyReport = z.infer<typeof weeklyReportSchema>;
 
+/** What the list of reports shows of each. */
+export type ReportSummary = Pick<
+  WeeklyReport,
+  'weekStart' | 'dayCount' | 'avgIndex' | 'daysMet' | 'prevAvgIndex'
+>;
+
 /** Sums the `days` of one week. Returns null when there are none. */
 export function summarizeWeek(days: readonly DaySummary[]): WeekTotals | null {
   if (days.length === 0) return null;

@@ -1,4 +1,4 @@
-import type { WeeklyReport, WeekTotals } from '../reports/weeklyReport';
+import type { ReportSummary, WeekTotals } from '../reports/weeklyReport';
 import type { Metric } from './metrics';
 
 export type UsageMetric = Exclude<Metric, 'avgIndex'>;
@@ -9,7 +9,7 @@ export function getDirection(change: number): 'up' | 'down' | 'same' {
 }
 
 /** Subtracts the rounded averages that the user sees. Null when the week before has no data. */
-export function getIndexChange({ avgIndex, prevAvgIndex }: WeeklyReport): number | null {
+export function getIndexChange({ avgIndex, prevAvgIndex }: ReportSummary): number | null {
   return prevAvgIndex === null ? null : Math.round(avgIndex) - Math.round(prevAvgIndex);
 }
 
@@ -27,7 +27,7 @@ export function getDailyChange(
 }
 
 /** True when the first of `reports` has a higher rounded average than each of the others. */
-export function isFirstMostBalanced(reports: readonly WeeklyReport[]): boolean {
+export function isFirstMostBalanced(reports: readonly ReportSummary[]): boolean {
   const [first = 0, ...others] = reports.map((report) => Math.round(report.avgIndex));
   return others.length > 0 && others.every((avgIndex) => avgIndex < first);
 }

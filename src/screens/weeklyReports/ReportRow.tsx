@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { CompactIndexRing } from '../../components/CompactIndexRing';
 import { ListRow } from '../../components/ListRow';
 import { Tile } from '../../components/Tile';
-import type { WeeklyReport } from '../../domain/reports/weeklyReport';
+import type { ReportSummary } from '../../domain/reports/weeklyReport';
 import { formatWeek } from '../../i18n/weekText';
 import { useLanguage } from '../../store/useSettings';
 import { formatReportSubtitle } from './reportListText';
 
-export function ReportRow({ report }: { report: WeeklyReport }): ReactElement {
+export function ReportRow({ report }: { report: ReportSummary }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const language = useLanguage();

@@ -1,5 +1,5 @@
 import { addDays } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK, type WeeklyReport } from '../../domain/reports/weeklyReport';
+import { DAYS_PER_WEEK, type ReportSummary } from '../../domain/reports/weeklyReport';
 import type { Language } from '../../domain/settings/settings';
 import {
   getDirection,
@@ -12,7 +12,7 @@ import { REPORT_PAGE_SIZE, type ReportList } from '../../store/weeklyReports';
 /** Compares only the first page, so that the sentence stays the same as more pages load. */
 export function formatListSentence(
   { reports, hasMore, currentWeekStart }: ReportList,
-  latest: WeeklyReport,
+  latest: ReportSummary,
   language: Language,
 ): string {
   const t = getTranslator(language, 'reports');
@@ -29,7 +29,7 @@ export function formatListSentence(
 }
 
 /** Returns "6 goal days · up 3", with the days covered for a partial week. */
-export function formatReportSubtitle(report: WeeklyReport, language: Language): string {
+export function formatReportSubtitle(report: ReportSummary, language: Language): string {
   const t = getTranslator(language, 'reports');
   const parts: string[] = [t('goalDays', { count: report.daysMet })];
   const change = getIndexChange(report);
