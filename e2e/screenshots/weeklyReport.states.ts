@@ -21,7 +21,10 @@ defineScreenshots('weeklyReport', {
   'extreme-values': {
     scenario: 'extreme-values',
     isFullHeight: true,
-    arrange: openWeek(LATEST_WEEK),
+    async arrange(app) {
+      await app.turnScreenOff(4 * 24 * 60);
+      await openWeek(/^(16–22 March|3월 16일)/)(app);
+    },
   },
   ...createQueryStates((app) => app.tap(LATEST_WEEK), showWeeks),
 });

@@ -42,7 +42,7 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingLeft: 14, paddingRight: 2 },
   wideTile: {
     flexBasis: '100%',
     flexDirection: 'row',

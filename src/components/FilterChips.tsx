@@ -59,7 +59,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    // Four English chips fit one row of a 360 dp screen.
+    paddingHorizontal: 10,
+    flexGrow: 1,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
   },

@@ -5,6 +5,9 @@ import { useAppTheme } from '../theme/appTheme';
 import { FONT_FAMILIES } from '../theme/typography';
 import { AppText, getSpokenLabel, type AppTextProps } from './AppText';
 
+/** A change such as "−16" never takes a line alone. */
+const SPACE_BEFORE_CHANGE = / (?=<em>[+−])/;
+
 interface SentenceProps extends AppTextProps {
   /** A translated string whose key figures are in `<em>` tags. */
   children: string;
@@ -24,14 +27,15 @@ export function Sentence({
   };
   return (
     <AppText aria-label={getSpokenLabel(stripEmphasis(children))} variant={variant} {...textProps}>
-      {splitEmphasis(joinKoreanWords(children)).map(({ text, isEmphasized }, segmentIndex) =>
-        isEmphasized ? (
-          <Text key={segmentIndex} style={emphasisStyle}>
-            {/\d/.test(text) ? text.replaceAll(' ', NO_BREAK_SPACE) : text}
-          </Text>
-        ) : (
-          text
-        ),
+      {splitEmphasis(joinKoreanWords(children).replace(SPACE_BEFORE_CHANGE, NO_BREAK_SPACE)).map(
+        ({ text, isEmphasized }, segmentIndex) =>
+          isEmphasized ? (
+            <Text key={segmentIndex} style={emphasisStyle}>
+              {/\d/.test(text) ? text.replaceAll(' ', NO_BREAK_SPACE) : text}
+            </Text>
+          ) : (
+            text
+          ),
       )}
     </AppText>
   );

@@ -35,7 +35,7 @@ const AppRow = memo(function AppRow({
   return (
     <ListRow
       title={label}
-          isTitleTruncated
+      isTitleTruncated
       subtitle={t('periodTotal', { duration, count: periodMin })}
       leading={<AppIcon packageId={packageId} label={label} />}
       onPress={() => onSelect(packageId)}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { InlineIcon } from '../../components/InlineIcon';
 import { Sentence } from '../../components/Sentence';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import type { Reading } from '../../domain/status';
 import {
   formatBuilding,
@@ -36,6 +37,8 @@ export function ReadingSummary({ reading }: { reading: Reading }): ReactElement 
   const navigation = useNavigation();
   const language = useLanguage();
   const progress = useStatusStore((state) => state.progress);
+  const { fontSize } = useAppTheme().typeScale.headlineMedium;
+  const reasonStyle = { fontSize: fontSize - (useIsShortScreen() ? 3 : 1) };
   const recovery = formatRecovery(reading, language);
   return (
     <View style={styles.summary}>
@@ -51,7 +54,9 @@ export function ReadingSummary({ reading }: { reading: Reading }): ReactElement 
         onPress={() => navigation.navigate('IndexDetail')}
         style={styles.reason}
       >
-        <Sentence isCentered>{formatReasonMarkup(reading.reason, language)}</Sentence>
+        <Sentence isCentered style={reasonStyle}>
+          {formatReasonMarkup(reading.reason, language)}
+        </Sentence>
         <View style={styles.recovery}>
           <InlineIcon
             name={reading.recovery ? 'moon-waning-crescent' : 'check'}

@@ -14,7 +14,9 @@ import { SPACING, TILE_PADDING } from '../../theme/layout';
 import { DaySheet } from './DaySheet';
 import { MonthGrid } from './MonthGrid';
 
-const LEGEND_KINDS: DayMarkKind[] = ['met', 'shielded', 'missed', 'open', 'noData'];
+const LEGEND_KINDS: DayMarkKind[] = ['met', 'shielded', 'missed', 'open'];
+/** In the legend only for a month that has such a day. */
+const RARE_KINDS: DayMarkKind[] = ['noData', 'unrated'];
 
 interface CalendarTileProps {
   month: StreakMonth;
@@ -30,8 +32,7 @@ export function CalendarTile({ month, onMonthChange }: CalendarTileProps): React
   const { monthStart, previousMonthStart, nextMonthStart, weeks } = month;
   const days = weeks.flat();
   const selectedDay = days.find((day) => day?.date === selectedDate);
-  const hasUnratedDay = days.some((day) => day?.mark === 'unrated');
-  const legendKinds: DayMarkKind[] = hasUnratedDay ? [...LEGEND_KINDS, 'unrated'] : LEGEND_KINDS;
+  const rareKinds = RARE_KINDS.filter((kind) => days.some((day) => day?.mark === kind));
 
   const openDay = (date: LocalDate): void => {
     setSelectedDate(date);
@@ -65,7 +66,7 @@ export function CalendarTile({ month, onMonthChange }: CalendarTileProps): React
       </View>
       <MonthGrid weeks={weeks} onSelect={openDay} />
       <View aria-hidden style={styles.legend}>
-        {legendKinds.map((kind) => (
+        {[...LEGEND_KINDS, ...rareKinds].map((kind) => (
           <View key={kind} style={styles.legendItem}>
             <DayMark kind={kind} size={14} />
             <AppText variant="labelMedium" color="onSurfaceVariant">

@@ -11,7 +11,7 @@ import { useLanguage } from '../../store/useSettings';
 import { MIN_HEIGHTS, RADII, SPACING } from '../../theme/layout';
 import { useCalendarMargin } from './useCalendarMargin';
 
-const MARK_SIZE = 38;
+const MARK_SIZE = 36;
 
 interface DayCellProps {
   day: CalendarDay | null;
