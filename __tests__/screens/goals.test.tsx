@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { StorageError } from '../../src/services/StorageError';
 import { createTestPhone } from '../support/createTestPhone';
 import { flushApp, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
@@ -130,4 +131,12 @@ it('previews the edge light', async () => {
   await pressButton('Preview');
 
   expect(showGlow).toHaveBeenCalledTimes(1);
+});
+
+it('leaves a drag that is mostly vertical to the scroll view', async () => {
+  await openGoals();
+
+  const { activeOffsetXEnd, failOffsetYEnd } = getByGestureTestId('slider-drag').config;
+
+  expect(failOffsetYEnd).toBeLessThanOrEqual(activeOffsetXEnd);
 });

@@ -31,6 +31,7 @@ export function Slider({ label, range, value, onChange }: SliderProps): ReactEle
   }
   const gesture = Gesture.Race(
     Gesture.Pan()
+      .withTestId('slider-drag')
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
