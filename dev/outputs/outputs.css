@@ -1,7 +1,8 @@
 .outputs {
   color-scheme: light dark;
   flex: 1;
-  padding: 20px;
+  /* The widest widget is 350px. */
+  padding: 20px clamp(0px, (100vw - 350px) / 2, 20px);
   overflow-y: auto;
   background: light-dark(#c4d6cf, #040d0f);
   color: light-dark(#14292c, #f5f0e5);

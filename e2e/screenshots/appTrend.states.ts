@@ -24,7 +24,13 @@ defineScreenshots('appTrend', {
   picker: { arrange: openPicker },
   'no-match': { arrange: (app) => searchApps(app, 'zzz') },
   'first-day': { scenario: 'first-day', arrange: openApp(/^YouTube, .*30/) },
-  unused: { scenario: 'first-day', arrange: openApp(/, (0 min in 30|30일 동안 0분)/) },
+  unused: {
+    scenario: 'first-day',
+    async arrange(app) {
+      await searchApps(app, 'Kindle');
+      await app.tap('Kindle');
+    },
+  },
   'extreme-values': {
     scenario: 'extreme-values',
     isFullHeight: true,

@@ -1,3 +1,4 @@
+import { PackageId } from '../../dev/scenarios/sampleApps';
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
 
@@ -18,5 +19,12 @@ defineScreenshots('home', {
   'access-revoked': { scenario: 'access-revoked' },
   'carried-over': { scenario: 'heavy-evening', arrange: (app) => app.turnScreenOff(60) },
   'extreme-values': { scenario: 'extreme-values', isFullHeight: true },
+  elder: {
+    async arrange(app) {
+      await app.turnScreenOff(75 * 24 * 60);
+      await app.tapKeys('streak:celebration.dismiss');
+      await app.useApp(PackageId.TIKTOK, 130);
+    },
+  },
   'disk-full': { arrange: failNextRefresh },
 });

@@ -6,6 +6,7 @@ import { RADII, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ConfirmDialogProps {
   isVisible: boolean;
@@ -35,6 +36,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // Large text can continue beneath the actions, which the line shows.
+  const lineStyle = useIsLargeText() && { borderTopWidth: 1, borderColor: colors.outlineVariant };
   return (
     <Overlay isVisible={isVisible} position="center" onDismiss={() => !isBusy && onCancel()}>
       <View
@@ -42,7 +45,7 @@ export function ConfirmDialog({
         aria-label={title}
         style={[styles.dialog, { backgroundColor: colors.surface }]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
           <AppText role="heading" variant="titleLarge">
             {title}
           </AppText>
@@ -51,7 +54,7 @@ export function ConfirmDialog({
           </AppText>
           {children}
         </ScrollView>
-        <View style={styles.actions}>
+        <View style={[styles.actions, lineStyle]}>
           <Button variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
           <Button
             variant="text"

@@ -31,7 +31,7 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
           ]}
         >
           <AppText variant="numericLarge">{value}</AppText>
-          <AppText variant="labelMedium" color="onSurfaceVariant">
+          <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.label}>
             {label}
           </AppText>
         </Tile>
@@ -43,11 +43,11 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingLeft: 14, paddingRight: 2 },
+  label: { flexShrink: 1 },
   wideTile: {
     flexBasis: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACING.md,
+    gap: SPACING.md,
   },
 });

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { InlineIcon } from './InlineIcon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const CHIP_HEIGHT = 36;
 const VERTICAL_HIT_SLOP = (MIN_HEIGHTS.touchTarget - CHIP_HEIGHT) / 2;
@@ -17,6 +18,7 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -29,7 +31,11 @@ export function FilterChips<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+            style={[
+              styles.chip,
+              isLargeText && styles.halfRowChip,
+              { backgroundColor: isSelected ? colors.primary : colors.surface },
+            ]}
           >
             {isSelected && <InlineIcon name="check" size={16} color="onPrimary" />}
             <AppText variant="labelLarge" color={isSelected ? 'onPrimary' : 'onSurface'}>
@@ -52,6 +58,7 @@ const styles = StyleSheet.create({
     paddingVertical: VERTICAL_HIT_SLOP,
     marginVertical: -VERTICAL_HIT_SLOP,
   },
+  halfRowChip: { minWidth: '40%' },
   chip: {
     minHeight: CHIP_HEIGHT,
     minWidth: MIN_HEIGHTS.touchTarget,

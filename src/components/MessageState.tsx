@@ -26,7 +26,7 @@ export function MessageState({
       <Sentence role="heading" isCentered>
         {title}
       </Sentence>
-      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
+      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -35,6 +35,7 @@ export function MessageState({
 }
 
 const styles = StyleSheet.create({
+  message: { maxWidth: 300 },
   state: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { joinKoreanWords, NO_BREAK_SPACE, splitEmphasis, stripEmphasis } from '../i18n/markup';
+import {
+  joinKoreanWords,
+  joinWithNoBreakSpaces,
+  splitEmphasis,
+  stripEmphasis,
+} from '../i18n/markup';
 import { useAppTheme } from '../theme/appTheme';
 import { FONT_FAMILIES } from '../theme/typography';
 import { AppText, getSpokenLabel, type AppTextProps } from './AppText';
 
-/** A change such as "−16" never takes a line alone. */
-const SPACE_BEFORE_CHANGE = / (?=<em>[+−])/;
+/** A change such as "−16" with the words that end the sentence, or else with the space before it. */
+const CLOSING_CHANGE = /<em>[+−]\d+<\/em> .{1,12}$| <em>[+−]\d+<\/em>$/;
 
 interface SentenceProps extends AppTextProps {
   /** A translated string whose key figures are in `<em>` tags. */
@@ -27,11 +32,11 @@ export function Sentence({
   };
   return (
     <AppText aria-label={getSpokenLabel(stripEmphasis(children))} variant={variant} {...textProps}>
-      {splitEmphasis(joinKoreanWords(children).replace(SPACE_BEFORE_CHANGE, NO_BREAK_SPACE)).map(
+      {splitEmphasis(joinKoreanWords(children).replace(CLOSING_CHANGE, joinWithNoBreakSpaces)).map(
         ({ text, isEmphasized }, segmentIndex) =>
           isEmphasized ? (
             <Text key={segmentIndex} style={emphasisStyle}>
-              {/\d/.test(text) ? text.replaceAll(' ', NO_BREAK_SPACE) : text}
+              {/\d/.test(text) ? joinWithNoBreakSpaces(text) : text}
             </Text>
           ) : (
             text

@@ -1,5 +1,5 @@
 const WORD_JOINER = '\u2060';
-export const NO_BREAK_SPACE = '\u00a0';
+const NO_BREAK_SPACE = '\u00a0';
 const EMPHASIS_TAG = /<\/?em>/;
 
 export interface TextSegment {
@@ -36,9 +36,11 @@ export function joinKoreanWords(text: string): string {
   return text.replace(/[가-힣](?=[가-힣\w(])|[\w)%>](?=[가-힣])/g, `$&${WORD_JOINER}`);
 }
 
-/** Keeps each English duration in `text`, such as "1 h 14 min", on one line. */
+export function joinWithNoBreakSpaces(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+/** Keeps each duration in `text`, such as "1 h 14 min", on one line. */
 export function joinDurations(text: string): string {
-  return text.replace(/\d+ (h \d+ min|h|min)\b/g, (duration) =>
-    duration.replaceAll(' ', NO_BREAK_SPACE),
-  );
+  return text.replace(/\d+ (h \d+ min|h|min)\b|간 \d+\u2060?분/g, joinWithNoBreakSpaces);
 }

@@ -19,7 +19,7 @@ function GoalBarRow({ bar }: { bar: GoalBar }): ReactElement {
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
   const remark = (
-    <View style={styles.remark}>
+    <View style={[styles.remark, isLargeText && styles.stackedRemark]}>
       <AppText
         variant="labelMedium"
         color={bar.isBroken ? 'bandLow' : 'onSurfaceVariant'}
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   remark: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stackedRemark: { marginTop: -SPACING.sm },
   remarkText: { flexShrink: 1 },
   figure: { fontSize: 14 },
   limit: { fontFamily: FONT_FAMILIES.mono },

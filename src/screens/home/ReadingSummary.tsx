@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { InlineIcon } from '../../components/InlineIcon';
 import { Sentence } from '../../components/Sentence';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import type { Reading } from '../../domain/status';
 import {
@@ -38,7 +39,10 @@ export function ReadingSummary({ reading }: { reading: Reading }): ReactElement 
   const language = useLanguage();
   const progress = useStatusStore((state) => state.progress);
   const { fontSize } = useAppTheme().typeScale.headlineMedium;
-  const reasonStyle = { fontSize: fontSize - (useIsShortScreen() ? 3 : 1) };
+  const isShort = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  // A smaller size keeps a typical reason on one line.
+  const reasonStyle = !isLargeText && { fontSize: fontSize - (isShort ? 3 : 1) };
   const recovery = formatRecovery(reading, language);
   return (
     <View style={styles.summary}>

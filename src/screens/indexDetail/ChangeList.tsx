@@ -30,7 +30,7 @@ function ChangeRow({ span, detail }: { span: AppliedChange; detail: IndexDetail 
   const minutes = roundToMinutes(endMs - startMs);
   const subtitle = `${time} · ${formatDuration(minutes, language)}`;
   const trailing = (
-    <AppText variant="numericMedium" color={color}>
+    <AppText variant="numericMedium" color={color} maxFontSizeMultiplier={1.5}>
       {change}
     </AppText>
   );

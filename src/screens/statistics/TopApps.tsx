@@ -14,6 +14,9 @@ import type { TrendedApp } from '../../store/statistics';
 import { useLanguage } from '../../store/useSettings';
 import { GRADE_TOKENS } from '../../theme/colors';
 
+/** Fewer bars show no trend. */
+const MIN_SPARKLINE_DAY_COUNT = 7;
+
 export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement {
   const { t } = useTranslation('statistics');
   const navigation = useNavigation();
@@ -34,7 +37,8 @@ export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement
             })}
             leading={<AppIcon packageId={packageId} label={label} />}
             trailing={
-              trend.averageMin !== null &&
+              trend.days.filter(({ minutes }) => minutes !== null).length >=
+                MIN_SPARKLINE_DAY_COUNT &&
               !isLargeText && (
                 <BarSparkline
                   values={trend.days.map(({ minutes }) => minutes)}

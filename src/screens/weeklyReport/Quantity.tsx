@@ -11,7 +11,7 @@ export function Quantity({ children }: { children: string }): ReactElement {
     <AppText
       variant="bodySmall"
       color="onSurfaceVariant"
-      style={{ lineHeight: typeScale.numericMedium.lineHeight }}
+      style={{ flexShrink: 0, lineHeight: typeScale.numericMedium.lineHeight }}
     >
       {children.split(/(\d+)/).map((part, partIndex) => (
         <Text key={partIndex} style={/\d/.test(part) && figureStyle}>

@@ -43,7 +43,7 @@ export const ADULT_DRAWINGS: Record<Band, Layer[]> = {
   mid: [
     ...STANDING_BODY,
     ...drawHead(HEAD, YAWNING_FACE, { ...HEAD_POSE, y: 91, degrees: -11 }),
-    drawDrowsyMark(117, 39),
+    drawDrowsyMark(115, 38),
   ],
   low: [
     drawLyingTail(palette),

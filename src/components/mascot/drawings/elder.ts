@@ -64,7 +64,7 @@ export const ELDER_DRAWINGS: Record<Band, Layer[]> = {
   mid: [
     ...STANDING_BODY,
     ...drawHead(HEAD, YAWNING_FACE, { ...HEAD_POSE, y: 87, degrees: -10 }),
-    drawDrowsyMark(117, 39),
+    drawDrowsyMark(96, 28),
   ],
   low: [
     drawLyingTail(palette),
