@@ -80,6 +80,19 @@ describe.each([
   });
 });
 
+it('keeps the running session through a clock correction of two seconds', async () => {
+  const phone = await createTestPhone();
+  phone.turnScreenOn();
+  phone.resumeApp(MANAGED_APP);
+  phone.advanceMinutes(10);
+  await phone.onboard();
+  await moveClock(phone, 2000);
+  phone.advanceMinutes(10);
+  await phone.process();
+
+  expect(await phone.listSessions()).toHaveLength(1);
+});
+
 it('erases no history when days close under a clock that is a year ahead', async () => {
   const phone = await createPhoneWithHistory();
   const sessions = await phone.listSessions();

@@ -234,6 +234,16 @@ describe('checks and unlocks', () => {
     expect((await phone.loadReading()).today.unlocks).toBe(3);
   });
 
+  it('counts no unlock for an app shown over the lock screen', async () => {
+    const phone = await createPhoneWithScreenOn();
+    phone.rest(1);
+    phone.runApp(NEUTRAL_APP, 2);
+    phone.rest(1);
+    await phone.process();
+
+    expect((await phone.loadReading()).today.unlocks).toBe(0);
+  });
+
   it('counts a screen-on period with a session as an unlock without a lock screen', async () => {
     const phone = await createPhoneWithScreenOn();
     phone.runApp(NEUTRAL_APP, 2);

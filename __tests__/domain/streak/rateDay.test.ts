@@ -31,6 +31,10 @@ it.each([
   expect(rateDay({ ...DAY_AT_EVERY_LIMIT, ...changes }, STREAK, 0).status).toBe(expectedStatus);
 });
 
+it('leaves a day unrated that ends at the instant of onboarding', () => {
+  expect(rateDay(DAY_AT_EVERY_LIMIT, STREAK, DAY_AT_EVERY_LIMIT.endMs).status).toBe('unrated');
+});
+
 it('earns a shield at the seventh goal day', () => {
   expect(applyGoalDay({ ...STREAK, goalDaysSinceShield: 6 })).toEqual({
     current: 7,
