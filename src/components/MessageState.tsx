@@ -23,10 +23,10 @@ export function MessageState({
   return (
     <View style={styles.state}>
       {illustration}
-      <Sentence role="heading" isCentered>
+      <Sentence role="heading" isCentered style={styles.text}>
         {title}
       </Sentence>
-      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered style={styles.message}>
+      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered style={styles.text}>
         {message}
       </AppText>
       {children}
@@ -35,7 +35,7 @@ export function MessageState({
 }
 
 const styles = StyleSheet.create({
-  message: { maxWidth: 300 },
+  text: { maxWidth: 300 },
   state: {
     flexGrow: 1,
     alignItems: 'center',

@@ -10,8 +10,8 @@ import { useAppTheme } from '../theme/appTheme';
 import { FONT_FAMILIES } from '../theme/typography';
 import { AppText, getSpokenLabel, type AppTextProps } from './AppText';
 
-/** A change such as "−16" with the words that end the sentence, or else with the space before it. */
-const CLOSING_CHANGE = /<em>[+−]\d+<\/em> .{1,12}$| <em>[+−]\d+<\/em>$/;
+/** "−16 this hour", or a last figure with the space before it: neither may be split. */
+const CLOSING_FIGURE = /<em>[+−]\d+<\/em> .{1,12}$| <em>[+−]?\d+<\/em>\.?$/;
 
 interface SentenceProps extends AppTextProps {
   /** A translated string whose key figures are in `<em>` tags. */
@@ -32,7 +32,7 @@ export function Sentence({
   };
   return (
     <AppText aria-label={getSpokenLabel(stripEmphasis(children))} variant={variant} {...textProps}>
-      {splitEmphasis(joinKoreanWords(children).replace(CLOSING_CHANGE, joinWithNoBreakSpaces)).map(
+      {splitEmphasis(joinKoreanWords(children).replace(CLOSING_FIGURE, joinWithNoBreakSpaces)).map(
         ({ text, isEmphasized }, segmentIndex) =>
           isEmphasized ? (
             <Text key={segmentIndex} style={emphasisStyle}>
