@@ -27,8 +27,9 @@ defineScreenshots('appTrend', {
   unused: {
     scenario: 'first-day',
     async arrange(app) {
-      await searchApps(app, 'Kindle');
-      await app.tap('Kindle');
+      const label = { en: 'TikTok', ko: '틱톡' }[app.language];
+      await searchApps(app, label);
+      await app.tap(label);
     },
   },
   'extreme-values': {

@@ -31,7 +31,7 @@ export function WarningBanner({
           color="bandMid"
           textVariant={isLargeText ? 'bodySmall' : undefined}
         />
-        <AppText variant="bodySmall" style={styles.message}>
+        <AppText variant="bodySmall" style={[styles.message, isLargeText && styles.wideMessage]}>
           {message}
         </AppText>
         {!isLargeText && action}
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
   banner: { paddingLeft: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.medium },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stackedAction: { alignSelf: 'flex-end' },
-  message: { flex: 1, marginRight: SPACING.xs },
+  message: { flex: 1 },
+  wideMessage: { marginRight: SPACING.md },
 });
