@@ -33,7 +33,7 @@ export function FilterChips<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.chip,
-              isLargeText && styles.halfRowChip,
+              isLargeText ? styles.halfRowChip : styles.compactChip,
               { backgroundColor: isSelected ? colors.primary : colors.surface },
             ]}
           >
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     marginVertical: -VERTICAL_HIT_SLOP,
   },
   halfRowChip: { minWidth: '40%' },
+  compactChip: { maxWidth: '40%' },
   chip: {
     minHeight: CHIP_HEIGHT,
     minWidth: MIN_HEIGHTS.touchTarget,
