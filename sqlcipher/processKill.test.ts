@@ -41,7 +41,7 @@ describe.each(['catchUp', 'import'] as const)('after SIGKILL during %s', (operat
     cleanDump = await dumpDatabase(device);
   });
 
-  async function killAt(statementIndex: number) {
+  async function killAtStatement(statementIndex: number) {
     const driver = await createFilledFile(`${operationName}-${statementIndex}`);
     const script = path.join(__dirname, 'killedProcess.ts');
     const args = [script, driver.filePath, operationName, String(statementIndex)];
@@ -58,7 +58,7 @@ describe.each(['catchUp', 'import'] as const)('after SIGKILL during %s', (operat
   it.each([0.3, 0.6, 0.9])(
     'at %d of its statements, the earlier state is whole and a retry reaches the clean result',
     async (fraction) => {
-      const device = await killAt(Math.floor(commitIndex * fraction));
+      const device = await killAtStatement(Math.floor(commitIndex * fraction));
       expect(await dumpDatabase(device)).toEqual(initialDump);
 
       await operation(device);
@@ -67,7 +67,7 @@ describe.each(['catchUp', 'import'] as const)('after SIGKILL during %s', (operat
   );
 
   it('in its commit, the database holds the earlier state or the clean result', async () => {
-    const device = await killAt(commitIndex);
+    const device = await killAtStatement(commitIndex);
 
     expect([initialDump, cleanDump]).toContainEqual(await dumpDatabase(device));
   });

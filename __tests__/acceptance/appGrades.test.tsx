@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestPhone, MANAGED_APP } from '../support/createTestPhone';
-import { openAppGrades, pressRadio } from '../support/openAppGrades';
-import { flushApp, leaveAndReturn, pressButton } from '../support/renderApp';
+import { openAppGrades } from '../support/openAppGrades';
+import { flushApp, pressButton, pressRadio, runInBackground } from '../support/renderApp';
 
 const NEUTRAL_WEIGHT = 0.4;
 const MANAGED_RATE = -0.25;
@@ -19,7 +19,7 @@ async function regradeToNeutral() {
 
 /** Returns the delta of every minute so far, after five more minutes in the app. */
 async function listDeltasAfterUse(phone) {
-  await leaveAndReturn(phone, async () => {
+  await runInBackground(phone, async () => {
     phone.runApp(MANAGED_APP, 5);
     await phone.process();
   });

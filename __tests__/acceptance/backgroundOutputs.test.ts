@@ -29,7 +29,7 @@ it('check 8: 10 minutes in a managed app light the edge red for 3 seconds', asyn
   phone.resumeApp(MANAGED_APP);
   // The service's minute ticks then miss the threshold by 20 s.
   phone.advanceMinutes(1 / 3);
-  await phone.passMinutes(11);
+  await phone.runTasksForMinutes(11);
 
   expect(phone.glowTimesMs).toEqual([sessionStartMs + 600_000]);
   const { color, fadeInMs, holdMs, fadeOutMs } = edgeLight.glows[0]!;

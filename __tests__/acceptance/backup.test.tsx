@@ -1,15 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { syncInstalledApps } from '../../src/processing/gradeApps';
 import { createNewPhone, createUsedPhone } from '../support/backups';
-import { dumpDatabase } from '../support/dumpDatabase';
-import { pressButton, renderApp, startTask } from '../support/renderApp';
-
-const KEY_DERIVATION = { timeout: 30_000 };
-
-async function submitPassword(password: string) {
-  fireEvent.changeText(await screen.findByLabelText('Password'), password);
-  await startTask('Import backup');
-}
+import {
+  BACKUP_WAIT_OPTIONS,
+  submitExportPasswords,
+  submitImportPassword,
+} from '../support/backupSteps';
+import { dumpDatabase, dumpTables } from '../support/dumpDatabase';
+import { pressButton, renderApp, pressLongTaskButton } from '../support/renderApp';
 
 it('check 10: a wrong password leaves a reinstalled app empty, and the right one restores every table', async () => {
   const oldPhone = await createUsedPhone();
@@ -17,13 +15,11 @@ it('check 10: a wrong password leaves a reinstalled app empty, and the right one
   await renderApp(oldPhone);
   await pressButton('Settings');
   await pressButton('Backup and restore');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'test1234');
-  fireEvent.changeText(screen.getByLabelText('Password again'), 'test1234');
-  await startTask('Export backup');
-  await screen.findByText('Where should it go?', {}, KEY_DERIVATION);
+  await submitExportPasswords('test1234');
+  await screen.findByText('Where should it go?', {}, BACKUP_WAIT_OPTIONS);
   await pressButton('Save as a file');
   screen.unmount();
-  const { app_state: _oldState, ...oldTables } = await dumpDatabase(oldPhone.services);
+  const oldTables = await dumpTables(oldPhone);
   expect(Object.values(oldTables).map((rows) => rows.length)).not.toContain(0);
 
   const newPhone = await createNewPhone(oldPhone);
@@ -31,20 +27,19 @@ it('check 10: a wrong password leaves a reinstalled app empty, and the right one
   const emptyDump = await dumpDatabase(newPhone.services);
   await renderApp(newPhone);
   await pressButton('Restore from a backup');
-  await startTask('Choose a backup file');
-  await submitPassword('wrong');
+  await pressLongTaskButton('Choose a backup file');
+  await submitImportPassword('wrong');
 
-  expect(await screen.findByText('Password incorrect', {}, KEY_DERIVATION)).toBeOnTheScreen();
+  expect(await screen.findByText('Password incorrect', {}, BACKUP_WAIT_OPTIONS)).toBeOnTheScreen();
   expect(await dumpDatabase(newPhone.services)).toEqual(emptyDump);
 
-  await submitPassword('test1234');
-  await screen.findByText('Replace all data?', {}, KEY_DERIVATION);
+  await submitImportPassword('test1234');
+  await screen.findByText('Replace all data?', {}, BACKUP_WAIT_OPTIONS);
   await pressButton('Replace all data');
-  await screen.findByRole('heading', { name: 'Allow usage access' }, KEY_DERIVATION);
+  await screen.findByRole('heading', { name: 'Allow usage access' }, BACKUP_WAIT_OPTIONS);
 
   const nowMs = newPhone.services.clock.getNowMs();
-  const { app_state: _newState, ...newTables } = await dumpDatabase(newPhone.services);
-  expect(newTables).toEqual({
+  expect(await dumpTables(newPhone)).toEqual({
     ...oldTables,
     gaps: [...oldTables.gaps!, { startMs: nowMs, endMs: nowMs, cause: 'restore' }],
   });

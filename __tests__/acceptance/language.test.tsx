@@ -5,7 +5,7 @@ import { SCENARIOS, type ScenarioName } from '../../dev/scenarios/scenarios';
 import type { RootStackParamList } from '../../src/navigation/routes';
 import { updateSettings } from '../../src/processing/userChanges';
 import { createTestPhone } from '../support/createTestPhone';
-import { flushApp, pressButton, renderApp } from '../support/renderApp';
+import { flushApp, pressButton, pressRadio, renderApp } from '../support/renderApp';
 
 const NOW = '2026-03-19T16:20:00Z';
 const ROUTE_PARAMS: Partial<RootStackParamList> = { WeeklyReport: { weekStart: '2026-03-09' } };
@@ -56,7 +56,7 @@ async function visitEveryRoute() {
 
 async function chooseEnglish() {
   await pressButton('설정');
-  fireEvent.press(screen.getByRole('radio', { name: 'English' }));
+  await pressRadio('English');
   await screen.findByRole('heading', { name: 'Settings' });
   await flushApp();
 }

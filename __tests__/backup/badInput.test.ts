@@ -8,7 +8,7 @@ import {
   exportBytes,
   openBytes,
   PASSWORD,
-  speedUpKeyDerivation,
+  reduceKeyIterations,
 } from '../support/backups';
 
 const VERSION_OFFSET = 8;
@@ -19,7 +19,7 @@ let bytes: Uint8Array;
 
 beforeAll(async () => {
   ({ services } = await createUsedPhone());
-  speedUpKeyDerivation(services);
+  reduceKeyIterations(services);
   bytes = await exportBytes(services);
 });
 

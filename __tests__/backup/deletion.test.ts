@@ -41,18 +41,18 @@ describe('deleting all data', () => {
 
   it('clears the flags, the cached files, the notices and the service', async () => {
     const { services } = await createPublishingPhone();
-    const listRemains = () => [
+    const listStoredItems = () => [
       services.flagCache.flags,
       services.documents.cachedDocuments[0],
       services.notifier.visibleNotices[0],
       services.statusService.notification,
       services.statusService.isRunning,
     ];
-    expect(listRemains().every(Boolean)).toBe(true);
+    expect(listStoredItems().every(Boolean)).toBe(true);
 
     await deleteAllData(services);
 
-    expect(listRemains().filter(Boolean)).toEqual([]);
+    expect(listStoredItems().filter(Boolean)).toEqual([]);
   });
 
   it('empties the widget', async () => {

@@ -1,5 +1,5 @@
 import { isPasswordLongEnough, newPasswordSchema } from '../../src/domain/backupPassword';
-import { exportBytes, openBytes, speedUpKeyDerivation } from '../support/backups';
+import { exportBytes, openBytes, reduceKeyIterations } from '../support/backups';
 import { createTestPhone } from '../support/createTestPhone';
 
 const KOREAN_PASSWORD = '도롱뇽비밀번호야';
@@ -19,7 +19,7 @@ describe.each([
 
   it('opens the backup', async () => {
     const { services } = await createTestPhone();
-    speedUpKeyDerivation(services);
+    reduceKeyIterations(services);
     const bytes = await exportBytes(services, password);
 
     const { createdAtMs } = await openBytes(services, bytes, retypedPassword);

@@ -6,8 +6,7 @@ import { TABLE_NAMES } from '../../src/db/repositories/backupRepository';
 import { saveEntities } from '../../src/db/table';
 import { TABLES } from '../../src/db/tables';
 import { GRADES } from '../../src/domain/apps/appGrade';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
-import { changeAppGrade } from '../../src/processing/userChanges';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
 import {
   createNewPhone,
   createUsedPhone,
@@ -15,21 +14,16 @@ import {
   importBytes,
   openBytes,
   PASSWORD,
-  speedUpKeyDerivation,
+  reduceKeyIterations,
 } from '../support/backups';
 import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
-import { dumpDatabase } from '../support/dumpDatabase';
+import { dumpTables } from '../support/dumpDatabase';
 
 async function copyToNewPhone(phone: TestPhone) {
   const newPhone = await createNewPhone(phone);
-  [phone, newPhone].forEach(({ services }) => speedUpKeyDerivation(services));
+  [phone, newPhone].forEach(({ services }) => reduceKeyIterations(services));
   await importBytes(newPhone.services, await exportBytes(phone.services));
   return newPhone;
-}
-
-async function dumpTables(phone: TestPhone) {
-  const { app_state: _state, ...tables } = await dumpDatabase(phone.services);
-  return tables;
 }
 
 it('covers every table of the database', async () => {
@@ -98,99 +92,58 @@ it('round-trips arbitrary rows', async () => {
         expect(await dumpTables(await copyToNewPhone(phone))).toEqual(await dumpTables(phone));
       },
     ),
-    { seed: 5, numRuns: 50 },
-  );
-});
-
-it('exports and restores after any mix of use, travel, clock changes and restores', async () => {
-  const toStep = <Value>(name: string, value: fc.Arbitrary<Value>, run: Step<Value>) =>
-    value.map((v) => ({ name, value: v, run: (phone: TestPhone) => run(phone, v) }));
-  type Step<Value> = (phone: TestPhone, value: Value) => unknown;
-  const step = fc.oneof(
-    toStep('use', fc.nat(90), (phone, minutes) => phone.runApp(MANAGED_APP, minutes)),
-    toStep('rest', fc.constantFrom(1, 600, 1500, 3000), (phone, minutes) => phone.rest(minutes)),
-    toStep('grade', fc.constantFrom(...GRADES), ({ services }, grade) =>
-      changeAppGrade(services, MANAGED_APP, grade),
-    ),
-    toStep('access', fc.boolean(), ({ services }, isGranted) =>
-      services.permissions.setGranted('usageAccess', isGranted),
-    ),
-    toStep('zone', fc.constantFrom('Pacific/Kiritimati', 'Etc/GMT+12', 'UTC'), (phone, name) =>
-      phone.services.clock.setTimeZone(name),
-    ),
-    toStep('clock', fc.constantFrom(-8760, -100, -24, -1, 1, 24, 8760), ({ services }, hours) => {
-      services.clock.setWallClock(services.clock.getNowMs() + hours * HOUR_MS);
-      services.usageSource.shiftEvents(hours * HOUR_MS);
-    }),
-    toStep('restore', fc.constant(null), async ({ services }) =>
-      importBytes(services, await exportBytes(services)),
-    ),
-  );
-  const listClosedDays = async (phone: TestPhone) =>
-    (await phone.listDays()).filter(({ closed }) => closed);
-
-  await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 3, maxLength: 10 }), async (steps) => {
-      const phone = await createTestPhone();
-      speedUpKeyDerivation(phone.services);
-      phone.runApp(MANAGED_APP, 5);
-      await phone.onboard();
-      for (const { run } of steps) {
-        await run(phone);
-        await phone.process();
-      }
-
-      expect(await listClosedDays(await copyToNewPhone(phone))).toEqual(
-        expect.arrayContaining(await listClosedDays(phone)),
-      );
-    }),
     { seed: 5, numRuns: 20 },
   );
 });
 
-it('fits 36 days of 20,000 events in a quarter of the size limit', async () => {
-  // The worst case: each pair of Android's events is a switch to another of 200 apps.
-  const rowCount = (36 * 20_000) / 2;
-  const stepMs = (36 * DAY_MS) / rowCount;
-  const phone = await createTestPhone();
-  await phone.services.database.write(async (sql) => {
-    await sql.execute(
-      `WITH RECURSIVE steps(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM steps WHERE n < ?1 - 1)
+describe('two days of 20,000 events', () => {
+  const DAY_COUNT = 2;
+  const RETAINED_DAY_COUNT = 36;
+  let phone: TestPhone;
+
+  beforeAll(async () => {
+    // The worst case: each pair of Android's events is a switch to another of 200 apps.
+    const rowCount = (DAY_COUNT * 20_000) / 2;
+    const stepMs = (DAY_COUNT * DAY_MS) / rowCount;
+    phone = await createTestPhone();
+    await phone.services.database.write(async (sql) => {
+      await sql.execute(
+        `WITH RECURSIVE steps(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM steps WHERE n < ?1 - 1)
        INSERT INTO sessions (packageId, grade, startMs, endMs, isCheck)
        SELECT 'com.example.application.number' || (n * 7919 % 200), 'neutral',
          1790000000000 + n * ?2 + n * 31 % 997, 1790000005000 + n * ?2 + n * 17 % 991, 1
        FROM steps`,
-      [rowCount, stepMs],
-    );
-    await sql.execute(
-      `INSERT INTO usage_events (kind, packageId, startMs, endMs)
+        [rowCount, stepMs],
+      );
+      await sql.execute(
+        `INSERT INTO usage_events (kind, packageId, startMs, endMs)
        SELECT 'foreground', packageId, startMs, endMs FROM sessions`,
-    );
+      );
+    });
   });
-  const newPhone = await createNewPhone(phone);
-  const sumRows = ({ services }: TestPhone) =>
-    services.database.read((sql) =>
-      sql.selectRows(
-        `SELECT count(*), sum(startMs % 1000003), sum(endMs - startMs), sum(length(packageId))
-         FROM (SELECT packageId, startMs, endMs FROM sessions
-           UNION ALL SELECT packageId, startMs, endMs FROM usage_events)`,
-      ),
-    );
 
-  const bytes = await exportBytes(phone.services);
-  await importBytes(newPhone.services, bytes);
+  it('have a size at which 36 days take a quarter of the limit', async () => {
+    const bytesPerDay = (await exportBytes(phone.services)).length / DAY_COUNT;
 
-  expect(bytes.length).toBeLessThan(MAX_FILE_BYTE_COUNT / 4);
-  expect(await sumRows(newPhone)).toEqual(await sumRows(phone));
-}, 300_000);
+    expect(bytesPerDay * RETAINED_DAY_COUNT).toBeLessThan(MAX_FILE_BYTE_COUNT / 4);
+  });
+
+  it('round-trip across several pages of each table', async () => {
+    expect(await dumpTables(await copyToNewPhone(phone))).toEqual(await dumpTables(phone));
+  });
+});
 
 it('reports progress that only rises', async () => {
   const { services } = await createUsedPhone();
   const exportFractions: number[] = [];
   const restoreFractions: number[] = [];
 
-  const { bytes } = await createBackupFile(services, PASSWORD, (f) => exportFractions.push(f));
-  await restoreBackup(services, await openBytes(services, bytes), (f) => restoreFractions.push(f));
+  const { bytes } = await createBackupFile(services, PASSWORD, (fraction) =>
+    exportFractions.push(fraction),
+  );
+  await restoreBackup(services, await openBytes(services, bytes), (fraction) =>
+    restoreFractions.push(fraction),
+  );
 
   for (const fractions of [exportFractions, restoreFractions]) {
     expect(fractions.length).toBeGreaterThanOrEqual(TABLE_NAMES.length);

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { documentWriterModule } from '../../modules/document-writer';
 import { documents } from '../../src/device/documents';
+import { HOUR_MS } from '../../src/domain/calendar/duration';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -11,7 +12,6 @@ jest.mock('../../modules/document-writer', () => ({
 }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
-const HOUR_MS = 3_600_000;
 
 beforeEach(async () => {
   jest.restoreAllMocks();

@@ -24,7 +24,7 @@ async function createPhoneWithPendingRun(beforeStatement: () => void) {
 }
 
 /** Starts `action` at a statement of a background run. Returns null past the run's last one. */
-async function raceAt(statementIndex: number, action: Action) {
+async function runActionAtStatement(statementIndex: number, action: Action) {
   let statementCount = 0;
   let actionPromise: Promise<unknown> | undefined;
   const services = await createPhoneWithPendingRun(() => {
@@ -36,7 +36,7 @@ async function raceAt(statementIndex: number, action: Action) {
   return services;
 }
 
-async function observePhone(services: Awaited<ReturnType<typeof createPhoneWithPendingRun>>) {
+async function captureState(services: Awaited<ReturnType<typeof createPhoneWithPendingRun>>) {
   return {
     tables: await dumpDatabase(services),
     notification: services.statusService.notification,
@@ -53,12 +53,16 @@ async function expectSerialResult(action: Action) {
   ]) {
     const services = await createPhoneWithPendingRun(() => {});
     for (const step of steps) await step(services);
-    serialResults.push(await observePhone(services));
+    serialResults.push(await captureState(services));
   }
 
   let statementIndex = 0;
-  for (let services; (services = await raceAt(statementIndex, action)); statementIndex += 1) {
-    expect(serialResults).toContainEqual(await observePhone(services));
+  for (
+    let services;
+    (services = await runActionAtStatement(statementIndex, action));
+    statementIndex += 1
+  ) {
+    expect(serialResults).toContainEqual(await captureState(services));
   }
   expect(statementIndex).toBeGreaterThan(20);
 }

@@ -5,7 +5,6 @@ import {
   formatDuration,
   formatRecentTime,
 } from '../../src/i18n/formatters';
-import { joinKoreanWords } from '../../src/i18n/markup';
 
 it.each([
   [9, '+9'],
@@ -48,8 +47,4 @@ it.each([
   expect(formatRecentTime(Date.parse(instant), Date.parse('2027-01-21T03:00Z'), seoul, 'en')).toBe(
     expected,
   );
-});
-
-it('leaves Korean text a line break only at its spaces', () => {
-  expect(joinKoreanWords('약 5분 끄면').replaceAll('\u2060', '+')).toBe('약 5+분 끄+면');
 });

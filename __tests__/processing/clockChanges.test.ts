@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
-import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
+import {
+  createRestingPhone,
+  createTestPhone,
+  MANAGED_APP,
+  type TestPhone,
+} from '../support/createTestPhone';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -17,19 +22,13 @@ async function createPhoneWithHistory() {
   return phone;
 }
 
-/** Sets the clock as Android's settings do, which also moves the event log. */
-async function moveClock(phone: TestPhone, deltaMs: number) {
-  const { clock, usageSource } = phone.services;
-  clock.setWallClock(clock.getNowMs() + deltaMs);
-  usageSource.shiftEvents(deltaMs);
+async function shiftClockAndProcess(phone: TestPhone, deltaMs: number) {
+  phone.shiftClock(deltaMs);
   await phone.process();
 }
 
-const listClosedDays = async (phone: TestPhone) =>
-  (await phone.listDays()).filter((day) => day.closed);
-
 const listDayHours = async (phone: TestPhone) =>
-  (await listClosedDays(phone)).map((day) => [day.date, (day.endMs - day.startMs) / HOUR_MS]);
+  (await phone.listClosedDays()).map((day) => [day.date, (day.endMs - day.startMs) / HOUR_MS]);
 
 describe.each([
   { name: 'a day forward', deltaMs: DAY_MS },
@@ -39,8 +38,8 @@ describe.each([
 ])('after the clock moves $name', ({ deltaMs }) => {
   it('changes no closed day', async () => {
     const phone = await createPhoneWithHistory();
-    const closedDays = await listClosedDays(phone);
-    await moveClock(phone, deltaMs);
+    const closedDays = await phone.listClosedDays();
+    await shiftClockAndProcess(phone, deltaMs);
     phone.rest(2 * 24 * 60);
     await phone.process();
 
@@ -49,7 +48,7 @@ describe.each([
 
   it('goes on tracking from now', async () => {
     const phone = await createPhoneWithHistory();
-    await moveClock(phone, deltaMs);
+    await shiftClockAndProcess(phone, deltaMs);
     phone.advanceMinutes(1);
     phone.runApp(MANAGED_APP, 15);
     await phone.process();
@@ -59,20 +58,20 @@ describe.each([
 
   it('earns no goal day for the skipped time', async () => {
     const phone = await createPhoneWithHistory();
-    await moveClock(phone, deltaMs);
+    await shiftClockAndProcess(phone, deltaMs);
 
     expect((await phone.loadState()).streak.totalGoalDays).toBeLessThanOrEqual(4);
   });
 
   it('closes days again once the clock is corrected', async () => {
     const phone = await createPhoneWithHistory();
-    await moveClock(phone, deltaMs);
+    await shiftClockAndProcess(phone, deltaMs);
     phone.advanceMinutes(10);
-    await moveClock(phone, -deltaMs);
+    await shiftClockAndProcess(phone, -deltaMs);
     phone.advanceTo('2027-01-10T01:00:00Z');
     await phone.process();
 
-    expect((await listClosedDays(phone)).at(-1)).toMatchObject({
+    expect((await phone.listClosedDays()).at(-1)).toMatchObject({
       date: '2027-01-09',
       screenMin: 0,
       status: 'met',
@@ -86,7 +85,7 @@ it('keeps the running session through a clock correction of two seconds', async 
   phone.resumeApp(MANAGED_APP);
   phone.advanceMinutes(10);
   await phone.onboard();
-  await moveClock(phone, 2000);
+  await shiftClockAndProcess(phone, 2000);
   phone.advanceMinutes(10);
   await phone.process();
 
@@ -96,7 +95,7 @@ it('keeps the running session through a clock correction of two seconds', async 
 it('erases no history when days close under a clock that is a year ahead', async () => {
   const phone = await createPhoneWithHistory();
   const sessions = await phone.listSessions();
-  await moveClock(phone, YEAR_MS);
+  await shiftClockAndProcess(phone, YEAR_MS);
   phone.advanceMinutes(2 * 24 * 60);
   await phone.process();
 
@@ -105,7 +104,7 @@ it('erases no history when days close under a clock that is a year ahead', async
 
 it("drops only the open day's data after now when the clock moves back", async () => {
   const phone = await createPhoneWithHistory();
-  await moveClock(phone, -50 * MINUTE_MS);
+  await shiftClockAndProcess(phone, -50 * MINUTE_MS);
 
   expect((await phone.listDays()).at(-1)).toMatchObject({ managedMin: 10, sampleCount: 670 });
 });
@@ -114,7 +113,7 @@ it('rates days after onboarding took place under a clock that was a year ahead',
   const phone = await createTestPhone();
   phone.rest(10);
   await phone.onboard();
-  await moveClock(phone, -YEAR_MS);
+  await shiftClockAndProcess(phone, -YEAR_MS);
   phone.advanceMinutes(2 * 24 * 60);
   await phone.process();
 
@@ -135,8 +134,8 @@ it('counts no more use than took place under any sequence of clock changes', asy
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 1, maxLength: 5 }), async (steps) => {
       const phone = await createPhoneWithHistory();
       for (const { deltaMs, useMinutes, restMinutes } of steps) {
-        const closedDays = await listClosedDays(phone);
-        await moveClock(phone, deltaMs);
+        const closedDays = await phone.listClosedDays();
+        await shiftClockAndProcess(phone, deltaMs);
         phone.runApp(MANAGED_APP, useMinutes);
         phone.rest(restMinutes);
         await phone.process();
@@ -155,13 +154,6 @@ it('counts no more use than took place under any sequence of clock changes', asy
 });
 
 describe('time zones', () => {
-  async function createRestingPhone(startTime: string, timeZoneName: string) {
-    const phone = await createTestPhone({ startTime, timeZoneName });
-    await phone.onboard();
-    phone.turnScreenOff();
-    return phone;
-  }
-
   it.each([
     { startTime: '2027-03-27T23:00:00Z', expectedDay: ['2027-03-28', 23] },
     { startTime: '2027-10-30T22:00:00Z', expectedDay: ['2027-10-31', 25] },

@@ -4,6 +4,7 @@ import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
 import { processUsage } from '../../src/processing/processUsage';
 import { saveGoals } from '../../src/processing/userChanges';
 import {
+  createRestingPhone,
   createTestPhone,
   ESSENTIAL_APP,
   MANAGED_APP,
@@ -13,16 +14,8 @@ import {
 
 const DAY_MINUTES = 24 * 60;
 
-/** Returns a phone that was onboarded, with the screen off, at the start of Monday 4 January. */
-async function createRestingPhone(startTime = '2027-01-04T00:00:00Z') {
-  const phone = await createTestPhone({ startTime });
-  await phone.onboard();
-  phone.turnScreenOff();
-  return phone;
-}
-
 /** Scripts 24 hours with one session, which starts after eight hours of rest. */
-function scriptDay(phone: TestPhone, minutes: number, packageId = MANAGED_APP) {
+function simulateDay(phone: TestPhone, minutes: number, packageId = MANAGED_APP) {
   phone.rest(480);
   phone.unlock();
   phone.runApp(packageId, minutes);
@@ -37,7 +30,7 @@ const listReports = (phone: TestPhone) =>
 describe('day close', () => {
   it('closes each missed day once and in order', async () => {
     const phone = await createRestingPhone();
-    [10, 20, 30].forEach((minutes) => scriptDay(phone, minutes));
+    [10, 20, 30].forEach((minutes) => simulateDay(phone, minutes));
     phone.advanceMinutes(600);
     await phone.process();
     await phone.process();
@@ -66,8 +59,8 @@ describe('day close', () => {
     { managedMinutes: 120.5, expectedStatus: 'missed' },
   ])('rates $managedMinutes managed minutes as $expectedStatus', async (testCase) => {
     const phone = await createRestingPhone();
-    scriptDay(phone, 1);
-    scriptDay(phone, testCase.managedMinutes);
+    simulateDay(phone, 1);
+    simulateDay(phone, testCase.managedMinutes);
     await phone.process();
 
     expect((await listStatuses(phone))[1]).toBe(testCase.expectedStatus);
@@ -75,7 +68,7 @@ describe('day close', () => {
 
   it('leaves the onboarding day unrated when it breaks a goal', async () => {
     const phone = await createRestingPhone();
-    scriptDay(phone, 200);
+    simulateDay(phone, 200);
     await phone.process();
 
     expect(await listStatuses(phone)).toEqual(['unrated']);
@@ -83,7 +76,7 @@ describe('day close', () => {
 
   it('closes an ended day under the goals that it had', async () => {
     const phone = await createRestingPhone();
-    scriptDay(phone, 10);
+    simulateDay(phone, 10);
     await saveGoals(phone.services, { ...DEFAULT_GOALS, managedMin: 5 });
 
     expect(await phone.listDays()).toMatchObject([{ goalManagedMin: 120, status: 'met' }]);
@@ -91,7 +84,7 @@ describe('day close', () => {
 
   it('spends a shield on the first miss and resets the streak on the second', async () => {
     const phone = await createRestingPhone();
-    [...Array(7).fill(10), 200, 200].forEach((minutes) => scriptDay(phone, minutes));
+    [...Array(7).fill(10), 200, 200].forEach((minutes) => simulateDay(phone, minutes));
     await phone.process();
 
     expect((await listStatuses(phone)).slice(6)).toEqual(['met', 'shielded', 'missed']);
@@ -111,11 +104,11 @@ describe('day close', () => {
 describe('weekly reports', () => {
   it('summarises each missed week at the first run after its Sunday', async () => {
     const phone = await createRestingPhone();
-    [10, 10, 10, 10, 10, 200].forEach((minutes) => scriptDay(phone, minutes));
-    scriptDay(phone, 30, NEUTRAL_APP);
+    [10, 10, 10, 10, 10, 200].forEach((minutes) => simulateDay(phone, minutes));
+    simulateDay(phone, 30, NEUTRAL_APP);
     Array(7)
       .fill(5)
-      .forEach((minutes) => scriptDay(phone, minutes, ESSENTIAL_APP));
+      .forEach((minutes) => simulateDay(phone, minutes, ESSENTIAL_APP));
     await phone.process();
 
     const [firstWeek, secondWeek] = await listReports(phone);
@@ -162,7 +155,7 @@ describe('weekly reports', () => {
 
   it('skips a week without data', async () => {
     const phone = await createRestingPhone();
-    scriptDay(phone, 10);
+    simulateDay(phone, 10);
     await phone.process();
     phone.services.permissions.setGranted('usageAccess', false);
     for (const isoTime of ['2027-01-13T00:00:00Z', '2027-01-20T00:00:00Z']) {
@@ -179,7 +172,7 @@ describe('retention', () => {
     const phone = await createRestingPhone();
     Array(40)
       .fill(10)
-      .forEach((minutes) => scriptDay(phone, minutes));
+      .forEach((minutes) => simulateDay(phone, minutes));
     await phone.process();
 
     expect(await phone.listSessions()).toHaveLength(35);

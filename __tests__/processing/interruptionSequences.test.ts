@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { restoreBackup } from '../../src/backup/importBackup';
 import { decodePayload, encodePayload } from '../../src/backup/payload';
-import { DAY_MS, HOUR_MS } from '../../src/domain/calendar/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
 import { syncInstalledApps } from '../../src/processing/gradeApps';
 import { changeAppGrade } from '../../src/processing/userChanges';
+import { createNewPhone } from '../support/backups';
 import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
 
 /** Rejects when an import would refuse the phone's data. */
@@ -21,11 +22,9 @@ const ACTIONS = {
   regrade: (phone, grade) => changeAppGrade(phone.services, MANAGED_APP, grade),
   expireLog: ({ services }) => services.usageSource.dropEventsBefore(services.clock.getNowMs()),
   restore: async (phone) => restoreBackup(phone.services, await exportContents(phone)),
-  async moveClock(phone, deltaMs) {
-    const { clock, usageSource } = phone.services;
+  async shiftClock(phone, deltaMs) {
     await phone.process();
-    clock.setWallClock(clock.getNowMs() + deltaMs);
-    usageSource.shiftEvents(deltaMs);
+    phone.shiftClock(deltaMs);
     await phone.process();
   },
 };
@@ -43,7 +42,7 @@ const stepArbitrary = fc.oneof(
   createStep('expireLog'),
   createStep('restore'),
   createStep(
-    'moveClock',
+    'shiftClock',
     fc.oneof(
       fc.integer({ min: -50 * HOUR_MS, max: 50 * HOUR_MS }),
       fc.constantFrom(365 * DAY_MS, -365 * DAY_MS),
@@ -52,7 +51,9 @@ const stepArbitrary = fc.oneof(
 );
 
 /** Checks `assertPhone` after each seeded mix of use, travel, gaps, restores and clock changes. */
-function checkSequences(assertPhone: (phone: TestPhone, elapsedMinutes: number) => Promise<void>) {
+function assertAfterSequences(
+  assertPhone: (phone: TestPhone, elapsedMinutes: number) => Promise<void>,
+) {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 25 });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const phone = await createTestPhone();
@@ -62,18 +63,32 @@ function checkSequences(assertPhone: (phone: TestPhone, elapsedMinutes: number) 
     await phone.onboard();
     for (const { action, argument } of steps) await ACTIONS[action](phone, argument);
     await phone.process();
-    await assertPhone(phone, (phone.services.clock.getUptime().elapsedMs - startUptimeMs) / 60_000);
+    await assertPhone(
+      phone,
+      (phone.services.clock.getUptime().elapsedMs - startUptimeMs) / MINUTE_MS,
+    );
   });
   return fc.assert(property, { seed: 11, numRuns: 20 });
 }
 
 it('always leaves data that can be exported and imported', () =>
-  checkSequences(async (phone) => {
+  assertAfterSequences(async (phone) => {
     await expect(exportContents(phone)).resolves.toMatchObject({ state: await phone.loadState() });
   }));
 
+it('always leaves a backup from which a new phone gets every closed day', () =>
+  assertAfterSequences(async (phone) => {
+    const newPhone = await createNewPhone(phone);
+
+    await restoreBackup(newPhone.services, await exportContents(phone));
+
+    expect(await newPhone.listClosedDays()).toEqual(
+      expect.arrayContaining(await phone.listClosedDays()),
+    );
+  }));
+
 it('never stores overlapping sessions', () =>
-  checkSequences(async (phone) => {
+  assertAfterSequences(async (phone) => {
     const sessions = await phone.listSessions();
     expect(
       sessions.filter((session, index) => session.startMs < sessions[index - 1]?.endMs),
@@ -81,7 +96,7 @@ it('never stores overlapping sessions', () =>
   }));
 
 it('never counts more minutes than have elapsed', () =>
-  checkSequences(async (phone, elapsedMinutes) => {
+  assertAfterSequences(async (phone, elapsedMinutes) => {
     const days = await phone.listDays();
     // A minute in which recording resumes has a sample although only part of it was recorded.
     const partialMinutes = 25;

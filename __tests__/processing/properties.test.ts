@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { LAUNCHER_PACKAGE_ID } from '../../dev/scenarios/EventRecorder';
 import { selectEntities } from '../../src/db/table';
 import { TABLES } from '../../src/db/tables';
 import { MINUTE_MS } from '../../src/domain/calendar/duration';
@@ -6,7 +7,6 @@ import { EventType } from '../../src/domain/usage/androidEvent';
 import {
   createTestPhone,
   ESSENTIAL_APP,
-  LAUNCHER,
   MANAGED_APP,
   NEUTRAL_APP,
   type TestPhone,
@@ -34,13 +34,13 @@ const stepArbitrary = fc.record({
       ),
     },
   ),
-  packageId: fc.constantFrom(MANAGED_APP, NEUTRAL_APP, ESSENTIAL_APP, LAUNCHER),
+  packageId: fc.constantFrom(MANAGED_APP, NEUTRAL_APP, ESSENTIAL_APP, LAUNCHER_PACKAGE_ID),
   className: fc.constantFrom('Main', 'Detail'),
   runsBeforeEvent: fc.boolean(),
 });
 const stepsArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 80 });
 
-async function playSteps(steps, { runsOften = false } = {}) {
+async function runSteps(steps, { runsOften = false } = {}) {
   const phone = await createTestPhone({ startTime: START_TIME });
   await phone.onboard();
   for (const { waitMs, eventType, packageId, className, runsBeforeEvent } of steps) {
@@ -67,8 +67,8 @@ async function loadResults(phone: TestPhone) {
 it('gives the same results on any schedule of runs', async () => {
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const frequentResults = await loadResults(await playSteps(steps, { runsOften: true }));
-      expect(frequentResults).toEqual(await loadResults(await playSteps(steps)));
+      const frequentResults = await loadResults(await runSteps(steps, { runsOften: true }));
+      expect(frequentResults).toEqual(await loadResults(await runSteps(steps)));
     }),
     PARAMETERS,
   );
@@ -77,7 +77,7 @@ it('gives the same results on any schedule of runs', async () => {
 it('keeps the index within 1 to 99', async () => {
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const samples = await (await playSteps(steps)).listSamples();
+      const samples = await (await runSteps(steps)).listSamples();
       expect(samples.filter(({ value }) => value < 1 || value > 99)).toEqual([]);
     }),
     PARAMETERS,
@@ -87,7 +87,7 @@ it('keeps the index within 1 to 99', async () => {
 it('never lowers the index during essential use or rest', async () => {
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, fc.nat(1500), async (steps, essentialMinutes) => {
-      const phone = await playSteps(steps);
+      const phone = await runSteps(steps);
       phone.rest(1);
       await phone.process();
       const sampleCount = (await phone.listSamples()).length;
@@ -105,7 +105,7 @@ it('never lowers the index during essential use or rest', async () => {
 it('reports no total above the elapsed time', async () => {
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const phone = await playSteps(steps, { runsOften: true });
+      const phone = await runSteps(steps, { runsOften: true });
       for (const day of await phone.listDays()) {
         const startMs = Math.max(day.startMs, Date.parse(START_TIME));
         const endMs = Math.min(day.endMs, phone.services.clock.getNowMs());

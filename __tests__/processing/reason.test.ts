@@ -6,7 +6,7 @@ import {
   type TestPhone,
 } from '../support/createTestPhone';
 
-async function readAfter(script: (phone: TestPhone) => void) {
+async function loadReadingAfter(script: (phone: TestPhone) => void) {
   const phone = await createTestPhone();
   script(phone);
   await phone.process();
@@ -14,7 +14,7 @@ async function readAfter(script: (phone: TestPhone) => void) {
 }
 
 it('names rest when it outweighs use', async () => {
-  const { reason, hourChange } = await readAfter((phone) => {
+  const { reason, hourChange } = await loadReadingAfter((phone) => {
     phone.runApp(MANAGED_APP, 75);
     phone.rest(45);
   });
@@ -24,7 +24,7 @@ it('names rest when it outweighs use', async () => {
 });
 
 it('names a managed session of half the hour although rest added more', async () => {
-  const { reason } = await readAfter((phone) => {
+  const { reason } = await loadReadingAfter((phone) => {
     phone.runApp(MANAGED_APP, 150.3);
     phone.rest(90);
     phone.runApp(MANAGED_APP, 30);
@@ -34,13 +34,13 @@ it('names a managed session of half the hour although rest added more', async ()
 });
 
 it('gives the whole length of a session and its change over the last hour', async () => {
-  const { reason } = await readAfter((phone) => phone.runApp(MANAGED_APP, 73));
+  const { reason } = await loadReadingAfter((phone) => phone.runApp(MANAGED_APP, 73));
 
   expect(reason).toMatchObject({ minutes: 73, isContinuous: true, change: -23 });
 });
 
 it('sums several sessions of one app without calling them continuous', async () => {
-  const { reason } = await readAfter((phone) => {
+  const { reason } = await loadReadingAfter((phone) => {
     phone.runApp(MANAGED_APP, 12);
     phone.runApp(NEUTRAL_APP, 10);
     phone.runApp(MANAGED_APP, 12);
@@ -55,7 +55,7 @@ it('sums several sessions of one app without calling them continuous', async () 
 });
 
 it('does not credit rest that was clamped at 99', async () => {
-  const { reason } = await readAfter((phone) => {
+  const { reason } = await loadReadingAfter((phone) => {
     phone.rest(300);
     phone.runApp(NEUTRAL_APP, 10);
   });
@@ -64,7 +64,7 @@ it('does not credit rest that was clamped at 99', async () => {
 });
 
 it("gives today's longest rest at 99", async () => {
-  const { reason, recovery } = await readAfter((phone) => {
+  const { reason, recovery } = await loadReadingAfter((phone) => {
     phone.rest(200);
     phone.runApp(NEUTRAL_APP, 5);
     phone.rest(30);
@@ -75,7 +75,7 @@ it("gives today's longest rest at 99", async () => {
 });
 
 it("counts today's longest rest from midnight", async () => {
-  const { reason } = await readAfter((phone) => phone.rest(22 * 60));
+  const { reason } = await loadReadingAfter((phone) => phone.rest(22 * 60));
 
   expect(reason).toEqual({ kind: 'fullyRested', longestRestMin: 7 * 60 });
 });
@@ -83,7 +83,7 @@ it("counts today's longest rest from midnight", async () => {
 it.each([100, 101, 102, 103, 104])(
   "gives the hour's change for its only cause, a rest after %i minutes of use",
   async (useMinutes) => {
-    const { reason, hourChange } = await readAfter((phone) => {
+    const { reason, hourChange } = await loadReadingAfter((phone) => {
       phone.runApp(MANAGED_APP, useMinutes);
       phone.rest(60);
     });
@@ -107,7 +107,7 @@ it('is steady exactly while a short session leaves the index unchanged', async (
 });
 
 it('explains a rise that comes from use leaving the window', async () => {
-  const { reason, hourChange } = await readAfter((phone) => {
+  const { reason, hourChange } = await loadReadingAfter((phone) => {
     phone.runApp(MANAGED_APP, 30);
     phone.runApp(ESSENTIAL_APP, 24 * 60);
   });
@@ -117,19 +117,19 @@ it('explains a rise that comes from use leaving the window', async () => {
 });
 
 it('claims no steadiness before the first completed minute', async () => {
-  const { reason } = await readAfter((phone) => phone.turnScreenOn());
+  const { reason } = await loadReadingAfter((phone) => phone.turnScreenOn());
 
   expect(reason).toEqual({ kind: 'noData' });
 });
 
 it('gives no figure at 1', async () => {
-  const { reason } = await readAfter((phone) => phone.runApp(MANAGED_APP, 300));
+  const { reason } = await loadReadingAfter((phone) => phone.runApp(MANAGED_APP, 300));
 
   expect(reason).toEqual({ kind: 'atMinimum', appLabel: 'TikTok' });
 });
 
 it('gives no figure when the change rounds to zero', async () => {
-  const { reason } = await readAfter((phone) => {
+  const { reason } = await loadReadingAfter((phone) => {
     phone.runApp(ESSENTIAL_APP, 50);
     phone.runApp(NEUTRAL_APP, 2);
   });
@@ -138,7 +138,7 @@ it('gives no figure when the change rounds to zero', async () => {
 });
 
 it('counts the running rest in the recovery estimate', async () => {
-  const { recovery } = await readAfter((phone) => phone.rest(30));
+  const { recovery } = await loadReadingAfter((phone) => phone.rest(30));
 
   expect(recovery).toEqual({ minutes: 29, targetIndex: 96 });
 });

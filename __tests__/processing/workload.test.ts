@@ -3,8 +3,7 @@ import { createSampleApps } from '../../dev/scenarios/sampleApps';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
 import { countEventsThrough } from '../../src/domain/usage/syntheticEvents';
 import { processUsage } from '../../src/processing/processUsage';
-import { createOutputPhone } from '../support/createOutputPhone';
-import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
+import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/dumpDatabase';
 
 const START_DATE = '2027-01-04';
@@ -51,18 +50,6 @@ it('reads at most a twentieth of the events that reading from midnight at each r
     .map((_, runIndex) => countEventsThrough(events, START_MS + (runIndex + 1) * 15 * MINUTE_MS))
     .reduce((sum, count) => sum + count);
   expect(eventCounts.reduce((sum, count) => sum + count)).toBeLessThan(sinceMidnightCount / 20);
-});
-
-it('schedules no service run for a session that ended with the screen', async () => {
-  const phone = await createOutputPhone();
-  phone.resumeApp(MANAGED_APP);
-  await phone.passMinutes(10);
-  expect(phone.services.statusService.scheduledDelayMs).toBe(20 * MINUTE_MS);
-
-  phone.rest(0.1);
-  await phone.runTask();
-
-  expect(phone.services.statusService.scheduledDelayMs).toBeNull();
 });
 
 describe('a catch-up at 20,000 events a day', () => {

@@ -19,7 +19,7 @@ async function startRefresh({ isServiceRunning }: { isServiceRunning: boolean })
     phone,
     statusStore,
     refresh,
-    async passMinute() {
+    async advanceOneMinute() {
       phone.advanceMinutes(1);
       await jest.advanceTimersByTimeAsync(MINUTE_MS);
     },
@@ -32,12 +32,12 @@ async function startRefresh({ isServiceRunning }: { isServiceRunning: boolean })
 
 describe('without the service', () => {
   it('does not refresh while the screen is off', async () => {
-    const { refresh, passMinute, emitScreenState } = await startRefresh({
+    const { refresh, advanceOneMinute, emitScreenState } = await startRefresh({
       isServiceRunning: false,
     });
 
     await emitScreenState(false);
-    await passMinute();
+    await advanceOneMinute();
 
     expect(refresh).not.toHaveBeenCalled();
   });
@@ -64,27 +64,29 @@ describe('without the service', () => {
 
 describe('with the service running', () => {
   it('leaves the minute run to the service', async () => {
-    const { refresh, passMinute } = await startRefresh({ isServiceRunning: true });
+    const { refresh, advanceOneMinute } = await startRefresh({ isServiceRunning: true });
 
-    await passMinute();
+    await advanceOneMinute();
 
     expect(refresh).not.toHaveBeenCalled();
   });
 
   it('refreshes once the service has missed a run', async () => {
-    const { refresh, passMinute } = await startRefresh({ isServiceRunning: true });
+    const { refresh, advanceOneMinute } = await startRefresh({ isServiceRunning: true });
 
-    await passMinute();
-    await passMinute();
+    await advanceOneMinute();
+    await advanceOneMinute();
 
     expect(refresh).toHaveBeenCalledTimes(1);
   });
 
   it('retries its own failed run', async () => {
-    const { statusStore, refresh, passMinute } = await startRefresh({ isServiceRunning: true });
+    const { statusStore, refresh, advanceOneMinute } = await startRefresh({
+      isServiceRunning: true,
+    });
     statusStore.setState({ refreshFailure: 'unknown' });
 
-    await passMinute();
+    await advanceOneMinute();
 
     expect(refresh).toHaveBeenCalledTimes(1);
   });

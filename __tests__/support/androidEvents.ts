@@ -11,7 +11,7 @@ export async function pressHardwareBack() {
   await flushApp();
 }
 
-/** Delivers the link of the widget and the notification to the mounted app. */
+/** Delivers the widget's link to the mounted app. */
 export async function openHomeLink() {
   const listeners = jest
     .mocked(Linking.addEventListener)

@@ -41,7 +41,7 @@ export function createNewPhone(phone: TestPhone) {
 }
 
 /** Makes key derivation cost one iteration, for tests that derive many keys. */
-export function speedUpKeyDerivation({ cryptography }: Services) {
+export function reduceKeyIterations({ cryptography }: Services) {
   const deriveKey = cryptography.deriveKey.bind(cryptography);
   cryptography.deriveKey = (passwordHex, salt) => deriveKey(passwordHex, salt, 1);
 }

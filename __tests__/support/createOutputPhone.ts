@@ -25,7 +25,7 @@ export async function createOutputPhone(
     /** Runs the task in a new process, which has the same device and none of the cached state. */
     runTaskAfterRestart: () => handleServiceTask({ ...services }),
     /** Passes time with the screen on, and starts the runs that Android would. */
-    passMinutes: (minutes: number) =>
+    runTasksForMinutes: (minutes: number) =>
       runScheduledTasks(services, services.clock.getNowMs() + minutes * MINUTE_MS, 'on'),
     repeatUnlock(unlockCount: number) {
       for (let unlockIndex = 0; unlockIndex < unlockCount; unlockIndex += 1) {

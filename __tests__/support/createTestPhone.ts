@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { SqlJsDriver } from '../../dev/fakes/SqlJsDriver';
+import { LAUNCHER_PACKAGE_ID } from '../../dev/scenarios/EventRecorder';
 import { loadAppState } from '../../src/db/repositories/appStateRepository';
 import { listDaySummaries } from '../../src/db/repositories/daySummaryRepository';
 import { listSamples } from '../../src/db/repositories/sampleRepository';
@@ -17,7 +18,6 @@ export const MANAGED_APP = 'com.zhiliaoapp.musically';
 export const NEUTRAL_APP = 'com.android.chrome';
 export const ESSENTIAL_APP = 'com.google.android.apps.maps';
 export const MUSIC_APP = 'com.spotify.music';
-export const LAUNCHER = 'com.google.android.apps.nexuslauncher';
 
 const INSTALLED_APPS = [
   { packageId: MANAGED_APP, label: 'TikTok', category: -1 },
@@ -45,7 +45,7 @@ export async function createTestPhone({
   const services = createFakeServices({ driver, nowMs: Date.parse(startTime), timeZoneName });
   const { appCatalog, clock, database, usageSource } = services;
   appCatalog.apps = INSTALLED_APPS.map((app) => ({ ...app }));
-  appCatalog.launcherPackageIds = [LAUNCHER];
+  appCatalog.launcherPackageIds = [LAUNCHER_PACKAGE_ID];
 
   const phone = {
     services,
@@ -60,6 +60,11 @@ export async function createTestPhone({
       clock.advanceTo(Date.parse(isoTime));
     },
 
+    /** Sets the clock as Android's settings do, which also moves the event log. */
+    shiftClock(deltaMs: number) {
+      clock.setWallClock(clock.getNowMs() + deltaMs);
+      usageSource.shiftEvents(deltaMs);
+    },
     turnScreenOn: () => phone.logEvent(EventType.SCREEN_INTERACTIVE),
     turnScreenOff() {
       phone.logEvent(EventType.KEYGUARD_SHOWN);
@@ -95,9 +100,18 @@ export async function createTestPhone({
     loadStatus: () => database.read(loadStatus),
     loadReading: async () => (await phone.loadStatus()).reading!,
     listDays: () => database.read((sql) => listDaySummaries(sql, '0000-01-01', '9999-12-31')),
+    listClosedDays: async () => (await phone.listDays()).filter((day) => day.closed),
     listSessions: () =>
       database.read((sql) => selectEntities(sql, TABLES.sessions, 'ORDER BY endMs')),
     listSamples: () => database.read((sql) => listSamples(sql, ALL_TIME)),
   };
+  return phone;
+}
+
+/** Returns a phone that was onboarded, with the screen off, at `startTime`. */
+export async function createRestingPhone(startTime = '2027-01-04T00:00:00Z', timeZoneName = 'UTC') {
+  const phone = await createTestPhone({ startTime, timeZoneName });
+  await phone.onboard();
+  phone.turnScreenOff();
   return phone;
 }

@@ -21,3 +21,9 @@ export function dumpDatabase({ database }: { database: Pick<Database, 'read'> })
     return dump;
   });
 }
+
+/** As `dumpDatabase`, without `app_state`, which a restore merges with the phone's own. */
+export async function dumpTables({ services }: { services: { database: Database } }) {
+  const { app_state: _state, ...tables } = await dumpDatabase(services);
+  return tables;
+}

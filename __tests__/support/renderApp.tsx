@@ -20,19 +20,24 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** Presses a button whose work outlasts `flushApp`. Follow it with a `findBy` query for the result. */
-export async function startTask(buttonName: string) {
+export async function pressLongTaskButton(buttonName: string) {
   await waitFor(() => fireEvent.press(screen.getByRole('button', { name: buttonName })));
 }
 
-/** Sends the app to the background, runs `whileAway`, and brings the app back. */
-export async function leaveAndReturn(
+/** Sends the app to the background, runs `action`, and brings the app back. */
+export async function runInBackground(
   { services }: Pick<TestPhone, 'services'>,
-  whileAway: () => unknown,
+  action: () => unknown,
 ) {
   await act(async () => {
     services.appLifecycle.setForeground(false);
-    await whileAway();
+    await action();
     services.appLifecycle.setForeground(true);
   });
+  await flushApp();
+}
+
+export async function pressRadio(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
   await flushApp();
 }

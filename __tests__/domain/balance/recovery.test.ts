@@ -1,4 +1,3 @@
-import { getBand } from '../../../src/domain/balance/balanceIndex';
 import { estimateRecovery } from '../../../src/domain/balance/recovery';
 import { MINUTE_MS } from '../../../src/domain/calendar/duration';
 
@@ -13,8 +12,4 @@ it.each([
 
 it('reaches deep rest sooner when the screen is already off', () => {
   expect(estimateRecovery(72, 40, 20 * MINUTE_MS)).toEqual({ minutes: 33, targetIndex: 82 });
-});
-
-it('starts the bands at 30 and 60', () => {
-  expect([29, 30, 59, 60].map(getBand)).toEqual(['low', 'mid', 'mid', 'high']);
 });

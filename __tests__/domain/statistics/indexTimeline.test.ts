@@ -33,7 +33,7 @@ function createTimeline(spans: [Activity, number, number][], gapMinutes = [0, 0]
   };
 }
 
-function listShades(timeline) {
+function listShadedMinutes(timeline) {
   return listShadedSpans(timeline).map(({ activity, startMs, endMs }) => [
     activity,
     startMs / MINUTE_MS,
@@ -48,7 +48,7 @@ describe('listShadedSpans', () => {
       ['managed', 24, 25],
       ['rest', 25, 60],
     ]);
-    expect(listShades(timeline)).toEqual([['rest', 0, 60]]);
+    expect(listShadedMinutes(timeline)).toEqual([['rest', 0, 60]]);
   });
 
   it('shades short sessions that add up, by their most used grade', () => {
@@ -58,7 +58,7 @@ describe('listShadedSpans', () => {
       ['managed', 22, 25],
       ['rest', 25, 60],
     ]);
-    expect(listShades(timeline)).toEqual([
+    expect(listShadedMinutes(timeline)).toEqual([
       ['rest', 0, 20],
       ['managed', 20, 30],
       ['rest', 30, 60],
@@ -66,7 +66,9 @@ describe('listShadedSpans', () => {
   });
 
   it('leaves screen-on time without a session unshaded', () => {
-    expect(listShades(createTimeline([['essential', 0, 20]]))).toEqual([['essential', 0, 20]]);
+    expect(listShadedMinutes(createTimeline([['essential', 0, 20]]))).toEqual([
+      ['essential', 0, 20],
+    ]);
   });
 
   it('ends a span at the first minute of a gap', () => {
@@ -77,7 +79,7 @@ describe('listShadedSpans', () => {
       ],
       [23, 26],
     );
-    expect(listShades(timeline)).toEqual([
+    expect(listShadedMinutes(timeline)).toEqual([
       ['rest', 0, 23],
       ['rest', 26, 60],
     ]);

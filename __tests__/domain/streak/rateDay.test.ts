@@ -1,9 +1,7 @@
 import { HOUR_MS } from '../../../src/domain/calendar/duration';
 import { rateDay } from '../../../src/domain/streak/rateDay';
-import { getStage } from '../../../src/domain/streak/stage';
-import { applyGoalDay, applyMissedDay } from '../../../src/domain/streak/streak';
+import { EMPTY_STREAK } from '../../../src/domain/streak/streak';
 
-const STREAK = { current: 6, best: 9, totalGoalDays: 20, shields: 0, goalDaysSinceShield: 3 };
 const START_MS = 100 * HOUR_MS;
 const DAY_AT_EVERY_LIMIT = {
   startMs: START_MS,
@@ -28,43 +26,13 @@ it.each([
   ['25 hours break a goal', { endMs: START_MS + 25 * HOUR_MS, unlocks: 81 }, 'missed'],
   ['26 hours break a goal', { endMs: START_MS + 26 * HOUR_MS, unlocks: 81 }, 'unrated'],
 ])('when %s, rates the day by its results', (_name, changes, expectedStatus) => {
-  expect(rateDay({ ...DAY_AT_EVERY_LIMIT, ...changes }, STREAK, 0).status).toBe(expectedStatus);
+  expect(rateDay({ ...DAY_AT_EVERY_LIMIT, ...changes }, EMPTY_STREAK, 0).status).toBe(
+    expectedStatus,
+  );
 });
 
 it('leaves a day unrated that ends at the instant of onboarding', () => {
-  expect(rateDay(DAY_AT_EVERY_LIMIT, STREAK, DAY_AT_EVERY_LIMIT.endMs).status).toBe('unrated');
-});
-
-it('earns a shield at the seventh goal day', () => {
-  expect(applyGoalDay({ ...STREAK, goalDaysSinceShield: 6 })).toEqual({
-    current: 7,
-    best: 9,
-    totalGoalDays: 21,
-    shields: 1,
-    goalDaysSinceShield: 0,
-  });
-});
-
-it('restarts the shield count while two shields are held', () => {
-  expect(applyGoalDay({ ...STREAK, shields: 2, goalDaysSinceShield: 6 })).toMatchObject({
-    shields: 2,
-    goalDaysSinceShield: 0,
-  });
-});
-
-it('resets only the current streak on a missed day without a shield', () => {
-  expect(applyMissedDay(STREAK)).toEqual({ ...STREAK, current: 0 });
-});
-
-it.each([
-  [2, 'egg'],
-  [3, 'hatchling'],
-  [9, 'hatchling'],
-  [10, 'juvenile'],
-  [29, 'juvenile'],
-  [30, 'adult'],
-  [99, 'adult'],
-  [100, 'elder'],
-])('maps %d goal days to %s', (totalGoalDays, expectedStage) => {
-  expect(getStage(totalGoalDays)).toBe(expectedStage);
+  expect(rateDay(DAY_AT_EVERY_LIMIT, EMPTY_STREAK, DAY_AT_EVERY_LIMIT.endMs).status).toBe(
+    'unrated',
+  );
 });
