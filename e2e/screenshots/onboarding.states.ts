@@ -16,7 +16,10 @@ const TO_GOALS = ['onboarding:continue', 'onboarding:skip', 'onboarding:skip'];
 
 defineScreenshots('onboarding', {
   intro: { scenario: 'fresh-install' },
-  'usage-access': { scenario: 'fresh-install', arrange: (app) => app.tapKeys('onboarding:intro.start') },
+  'usage-access': {
+    scenario: 'fresh-install',
+    arrange: (app) => app.tapKeys('onboarding:intro.start'),
+  },
   'restricted-settings': {
     scenario: 'fresh-install',
     arrange: (app) => app.tapKeys('onboarding:intro.start', 'onboarding:restricted.question'),
