@@ -24,7 +24,7 @@
   height: clamp(640px, 100vh - 48px, 844px);
   overflow: hidden;
   border: 8px solid light-dark(#14292c, #26494f);
-  border-radius: 32px;
+  border-radius: 18px;
   background: light-dark(#f4efe5, #0b2024);
 }
 
