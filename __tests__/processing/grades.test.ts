@@ -1,11 +1,11 @@
-import { findAppGrades } from '../../src/db/repositories/appGradeRepository';
+import { listAppGradesByIds } from '../../src/db/repositories/appGradeRepository';
 import { MINUTE_MS } from '../../src/domain/calendar/duration';
 import { syncInstalledApps } from '../../src/processing/gradeApps';
 import { changeAppGrade, updateSettings } from '../../src/processing/userChanges';
 import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
 
 async function findGrade(phone: TestPhone, packageId: string) {
-  return (await phone.services.database.read((sql) => findAppGrades(sql, [packageId])))[0];
+  return (await phone.services.database.read((sql) => listAppGradesByIds(sql, [packageId])))[0];
 }
 
 it.each([

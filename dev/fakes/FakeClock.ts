@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
+import type { Uptime } from '../../src/domain/usage/tracking';
 import type { Clock } from '../../src/services/Clock';
 
 // Every zone changes its offset on a quarter hour, so one lookup serves that whole interval.
@@ -38,7 +39,7 @@ export class FakeClock implements Clock {
     return this.nowMs;
   }
 
-  getUptime(): { bootCount: number; elapsedMs: number } {
+  getUptime(): Uptime {
     return { ...this.uptime };
   }
 

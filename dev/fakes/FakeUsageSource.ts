@@ -1,4 +1,5 @@
 import type { AndroidEvent } from '../../src/domain/usage/androidEvent';
+import { countEventsThrough } from '../../src/domain/usage/syntheticEvents';
 import type { Permissions } from '../../src/services/Permissions';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import type { UsageSource } from '../../src/services/UsageSource';
@@ -49,13 +50,6 @@ export class FakeUsageSource implements UsageSource {
 
   /** Returns the index of the first event at or after `instantMs`. */
   private findFirstIndex(instantMs: number): number {
-    let lowIndex = 0;
-    let highIndex = this.events.length;
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex) >>> 1;
-      if (this.events[middleIndex]!.timestampMs < instantMs) lowIndex = middleIndex + 1;
-      else highIndex = middleIndex;
-    }
-    return lowIndex;
+    return countEventsThrough(this.events, instantMs - 1);
   }
 }

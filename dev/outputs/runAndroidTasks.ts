@@ -11,7 +11,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 
 type Device = FakeServices<DatabaseDriver>;
 
-const BACKGROUND_INTERVAL_MS = 15 * MINUTE_MS;
+export const BACKGROUND_INTERVAL_MS = 15 * MINUTE_MS;
 const SCREEN_INFO = { screenWidthDp: 390, screenHeightDp: 844, density: 3, densityDpi: 480 };
 
 /** Moves the clock to `endMs`, starting the service's and the background task's runs on the way. */

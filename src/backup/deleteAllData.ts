@@ -1,5 +1,5 @@
 import { runBetweenPublications } from '../processing/outputs/outputCache';
-import { publishStatus } from '../processing/publishStatus';
+import { publishStatus } from '../processing/outputs/publishStatus';
 import type { Services } from '../services/Services';
 
 /** Returns the phone to its state before onboarding. Saved backup files are not touched. */

@@ -1,10 +1,9 @@
+import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '../domain/backupPassword';
 import { toLocalDate } from '../domain/calendar/localDate';
-import type { ProgressListener } from '../processing/recordTimeline';
+import { scaleProgress, type ProgressListener } from '../domain/progress';
 import type { Services } from '../services/Services';
 import { sealPayload } from './envelope';
-import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from '../domain/backupPassword';
 import { decodePayload, encodePayload } from './payload';
-import { scaleProgress } from './progress';
 
 export interface BackupFile {
   fileName: string;

@@ -1,8 +1,8 @@
 import { loadAppState, saveAppState } from '../db/repositories/appStateRepository';
 import { replaceAllRows } from '../db/repositories/backupRepository';
 import type { AppState } from '../domain/appState';
+import { scaleProgress, type ProgressListener } from '../domain/progress';
 import { runBetweenPublications } from '../processing/outputs/outputCache';
-import type { ProgressListener } from '../processing/recordTimeline';
 import { resumeAfterRestore } from '../processing/resumeAfterRestore';
 import type { PickedDocument } from '../services/Documents';
 import type { Services } from '../services/Services';
@@ -10,7 +10,6 @@ import type { BackupContents } from './backupContents';
 import { BackupError } from './BackupError';
 import { assertFileSize, parseEnvelope, unsealPayload, type Envelope } from './envelope';
 import { decodePayload } from './payload';
-import { scaleProgress } from './progress';
 
 /** Step 1: identifies the file by its content, never by its name or type. */
 export async function readBackupFile(

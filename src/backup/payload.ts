@@ -11,7 +11,7 @@ import {
 } from '../db/repositories/backupRepository';
 import { appStateSchema } from '../domain/appState';
 import { countSchema, instantSchema } from '../domain/fieldSchemas';
-import type { ProgressListener } from '../processing/recordTimeline';
+import type { ProgressListener } from '../domain/progress';
 import type { SqlConnection } from '../services/Database';
 import type { BackupContents } from './backupContents';
 import { BackupError } from './BackupError';

@@ -1,5 +1,5 @@
 import { syncInstalledApps } from '../processing/gradeApps';
-import { publishStatus } from '../processing/publishStatus';
+import { publishStatus } from '../processing/outputs/publishStatus';
 import type { Services } from '../services/Services';
 
 /** Makes this phone follow the restored data. The restore stands if this fails. */

@@ -14,7 +14,7 @@ async function applyKey(sql: SqlConnection, keyHex: string): Promise<void> {
   }
 }
 
-async function migrate(sql: SqlConnection, historyStartMs: number): Promise<void> {
+async function applyMigrations(sql: SqlConnection, historyStartMs: number): Promise<void> {
   const [row] = await sql.selectRows<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
@@ -42,7 +42,7 @@ export async function openConnection(
     await applyKey(connection, secret.keyHex);
     await connection.selectRows('PRAGMA journal_mode = WAL');
     await connection.execute('PRAGMA synchronous = NORMAL');
-    await migrate(connection, secret.historyStartMs);
+    await applyMigrations(connection, secret.historyStartMs);
     return connection;
   } catch (error) {
     await connection.close();

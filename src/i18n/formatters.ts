@@ -1,6 +1,7 @@
 import {
   addDays,
   getWeekdayIndex,
+  splitDate,
   toLocalDate,
   toLocalMoment,
   type LocalDate,
@@ -64,7 +65,7 @@ export function formatWeekday(
 
 export function formatDate(date: LocalDate, style: DateStyle, language: Language): string {
   const t = getTranslator(language, 'formats');
-  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
+  const { year, month, day } = splitDate(date);
   const width = style === 'short' || style === 'weekdayShort' ? 'short' : 'long';
   return t(`date.${style}`, {
     year,
@@ -81,11 +82,11 @@ export function formatDateRange(
   language: Language,
 ): string {
   const t = getTranslator(language, 'formats');
-  const [firstYear, firstMonth = 0, firstDay] = firstDate.split('-').map(Number);
-  const [lastYear, lastMonth, lastDay] = lastDate.split('-').map(Number);
-  if (firstYear === lastYear && firstMonth === lastMonth) {
-    const month = t('months.long', { returnObjects: true })[firstMonth - 1];
-    return t('range.sameMonth', { month, firstDay, lastDay });
+  const first = splitDate(firstDate);
+  const last = splitDate(lastDate);
+  if (first.year === last.year && first.month === last.month) {
+    const month = t('months.long', { returnObjects: true })[first.month - 1];
+    return t('range.sameMonth', { month, firstDay: first.day, lastDay: last.day });
   }
   return t('range.acrossMonths', {
     first: formatDate(firstDate, 'long', language),

@@ -1,4 +1,8 @@
-import { findAppGrades, listAppGrades, saveAppGrades } from '../db/repositories/appGradeRepository';
+import {
+  listAppGrades,
+  listAppGradesByIds,
+  saveAppGrades,
+} from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
 import type { AppGrade } from '../domain/apps/appGrade';
 import {
@@ -7,7 +11,7 @@ import {
   isSystemPackage,
   type GradingContext,
 } from '../domain/apps/grading';
-import { resolveLanguage, type Settings } from '../domain/settings/settings';
+import { getEffectiveLanguage, type Settings } from '../domain/settings/settings';
 import type { SqlConnection } from '../services/Database';
 import type { TrackingServices } from '../services/Services';
 
@@ -29,13 +33,13 @@ export async function ensureAppGrades(
 ): Promise<AppGrade[]> {
   const { appCatalog, deviceInfo, packagePresets } = services;
   const candidateIds = packageIds.filter((id) => packagePresets.get(id)?.packageClass !== 'system');
-  const storedGrades = await findAppGrades(sql, candidateIds);
+  const storedGrades = await listAppGradesByIds(sql, candidateIds);
   const storedIds = new Set(storedGrades.map(({ packageId }) => packageId));
   const unknownIds = candidateIds.filter((packageId) => !storedIds.has(packageId));
   if (unknownIds.length === 0) return storedGrades;
 
   const context = await loadGradingContext(services);
-  const language = resolveLanguage(settings, deviceInfo.getLanguageCode());
+  const language = getEffectiveLanguage(settings, deviceInfo.getLanguageCode());
   const newGrades: AppGrade[] = [];
   for (const packageId of unknownIds.filter((id) => !isSystemPackage(id, context))) {
     const label = packagePresets.get(packageId)?.label ?? packageId;
@@ -53,7 +57,7 @@ export async function ensureAppGrades(
 export async function syncInstalledApps(services: TrackingServices): Promise<string[]> {
   const { appCatalog, database, deviceInfo } = services;
   const { settings } = await database.read(loadAppState);
-  const language = resolveLanguage(settings, deviceInfo.getLanguageCode());
+  const language = getEffectiveLanguage(settings, deviceInfo.getLanguageCode());
   const context = await loadGradingContext(services);
   const apps = (await appCatalog.listInstalledApps(language)).filter(
     ({ packageId }) => !isSystemPackage(packageId, context),

@@ -1,14 +1,14 @@
 import { loadAppState } from '../db/repositories/appStateRepository';
 import { loadTodayProgress } from '../db/repositories/daySummaryRepository';
-import { findLastValue, listSampleFigures } from '../db/repositories/sampleRepository';
-import { findLongestRestMs, loadActivity } from '../db/repositories/usageRepository';
+import { findLastSampleValue, listSampleFigures } from '../db/repositories/sampleRepository';
+import { findLongestRestMs, loadLabeledSpans } from '../db/repositories/usageRepository';
 import type { AppState } from '../domain/appState';
 import {
   INITIAL_BALANCE_INDEX,
   MAX_BALANCE_INDEX,
   WINDOW_MINUTES,
 } from '../domain/balance/balanceIndex';
-import { explainLastHour, type LastHour, type Reason } from '../domain/balance/reason';
+import { computeReason, type LastHour, type Reason } from '../domain/balance/reason';
 import { estimateRecovery } from '../domain/balance/recovery';
 import {
   DAY_MS,
@@ -32,7 +32,7 @@ async function loadReason(
     const restMs = await findLongestRestMs(sql, { startMs: openDay.startMs, endMs: hour.nowMs });
     return { kind: 'fullyRested', longestRestMin: roundToMinutes(restMs) };
   }
-  return explainLastHour(balanceIndex, hour);
+  return computeReason(balanceIndex, hour);
 }
 
 /** Before the day's first completed minute, the current index is the one it started with. */
@@ -50,12 +50,12 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
   const samples = await listSampleFigures(sql, { startMs: hourStartMs - MINUTE_MS, endMs });
   const balanceIndex =
     samples.at(-1)?.value ??
-    (await findLastValue(sql, { startMs: endMs - DAY_MS, endMs })) ??
+    (await findLastSampleValue(sql, { startMs: endMs - DAY_MS, endMs })) ??
     INITIAL_BALANCE_INDEX;
   const hourChange = balanceIndex - (samples[0]?.value ?? balanceIndex);
 
-  const activity = await loadActivity(sql, { startMs: hourStartMs, endMs: nowMs });
-  const runningSpan = activity.spans.find((span) => span.endMs === nowMs) ?? null;
+  const labeledSpans = await loadLabeledSpans(sql, { startMs: hourStartMs, endMs: nowMs });
+  const runningSpan = labeledSpans.spans.find((span) => span.endMs === nowMs) ?? null;
   const restedMs = runningSpan?.activity === 'rest' ? nowMs - runningSpan.startMs : 0;
   const { totals, recentSampleCount: dataMinutes } = await loadTodayProgress(sql, openDay.date);
 
@@ -66,7 +66,7 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
       nowMs,
       hourChange,
       samples: samples.filter(({ minuteMs }) => minuteMs >= hourStartMs),
-      ...activity,
+      ...labeledSpans,
     }),
     recovery: estimateRecovery(balanceIndex, goals.floor, restedMs),
     buildingHours:

@@ -1,5 +1,6 @@
 import { loadAppState, saveAppState } from '../db/repositories/appStateRepository';
 import type { AppState, TrackedState } from '../domain/appState';
+import type { ProgressListener } from '../domain/progress';
 import type { AndroidEvent } from '../domain/usage/androidEvent';
 import {
   findExpiredHistory,
@@ -10,11 +11,11 @@ import {
 } from '../domain/usage/interruptions';
 import type { SqlConnection } from '../services/Database';
 import type { TrackingServices } from '../services/Services';
-import { applyInterruption } from './applyInterruption';
-import { closeElapsedDays, findDayAt } from './closeDays';
-import { updateOpenDay } from './dayTotals';
-import { readEvents } from './readEvents';
-import { recordTimeline, type ProgressListener } from './recordTimeline';
+import { closeElapsedDays, findDayAt } from './days/closeDays';
+import { updateOpenDay } from './days/updateOpenDay';
+import { applyInterruption } from './timeline/applyInterruption';
+import { readEvents } from './timeline/readEvents';
+import { recordTimeline } from './timeline/recordTimeline';
 
 export interface ProcessingOptions {
   /** Called after each step of a catch-up. A routine run does not call it. */

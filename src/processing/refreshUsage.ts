@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../domain/calendar/duration';
 import type { Services } from '../services/Services';
+import { publishStatus } from './outputs/publishStatus';
 import { processUsage, type ProcessingOptions } from './processUsage';
-import { publishStatus } from './publishStatus';
 
 /** Android gives no signal when the app that received a shared backup has finished reading it. */
 const SHARED_FILE_LIFETIME_MS = HOUR_MS;

@@ -1,9 +1,9 @@
 import { loadAppState, saveAppState } from '../db/repositories/appStateRepository';
-import type { SqlConnection } from '../services/Database';
 import type { Clock } from '../services/Clock';
-import { applyInterruption } from './applyInterruption';
-import { updateOpenDay } from './dayTotals';
-import { suppressGoalNotices } from './suppressGoalNotices';
+import type { SqlConnection } from '../services/Database';
+import { updateOpenDay } from './days/updateOpenDay';
+import { suppressGoalNotices } from './outputs/suppressGoalNotices';
+import { applyInterruption } from './timeline/applyInterruption';
 
 /**
  * Continues a restored history on this phone: the time since the backup's last run becomes a gap,

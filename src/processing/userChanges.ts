@@ -1,12 +1,12 @@
-import { findAppGrades, saveAppGrades } from '../db/repositories/appGradeRepository';
+import { listAppGradesByIds, saveAppGrades } from '../db/repositories/appGradeRepository';
 import { loadAppState, saveAppState } from '../db/repositories/appStateRepository';
 import { getDefaultGrade, type Grade } from '../domain/apps/appGrade';
 import { goalValuesSchema, type Goals, type GoalValues } from '../domain/goals/goals';
 import type { Settings } from '../domain/settings/settings';
 import type { Clock } from '../services/Clock';
 import type { TrackingServices } from '../services/Services';
+import { suppressGoalNotices } from './outputs/suppressGoalNotices';
 import { processInTransaction, type ProcessingOptions } from './processUsage';
-import { suppressGoalNotices } from './suppressGoalNotices';
 
 function toGoals(values: GoalValues, clock: Clock): Goals {
   return { ...goalValuesSchema.parse(values), updatedAtMs: clock.getNowMs() };
@@ -53,7 +53,7 @@ export function changeAppGrade(
 ): Promise<void> {
   return services.database.write(async (sql) => {
     const { tracking } = await processInTransaction(sql, services);
-    const [app] = await findAppGrades(sql, [packageId]);
+    const [app] = await listAppGradesByIds(sql, [packageId]);
     if (!app) throw new Error(`No app grade has packageId "${packageId}".`);
     if (app.grade === grade) return;
 

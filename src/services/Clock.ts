@@ -1,4 +1,5 @@
 import type { TimeZone } from '../domain/calendar/localDate';
+import type { Uptime } from '../domain/usage/tracking';
 
 export interface Clock extends TimeZone {
   getNowMs(): number;
@@ -6,5 +7,5 @@ export interface Clock extends TimeZone {
    * Time since boot, including sleep. Changes to the wall clock do not affect it, so two readings
    * with the same `bootCount` reveal such a change.
    */
-  getUptime(): { bootCount: number; elapsedMs: number };
+  getUptime(): Uptime;
 }

@@ -4,6 +4,7 @@ import { BackupError, type BackupFailure } from '../backup/BackupError';
 import type { Envelope } from '../backup/envelope';
 import { openBackup, readBackupFile, restoreBackup } from '../backup/importBackup';
 import { publishRestoredData } from '../backup/publishRestoredData';
+import type { ProgressListener } from '../domain/progress';
 import type { PickedDocument } from '../services/Documents';
 import type { Services } from '../services/Services';
 import { StorageError } from '../services/StorageError';
@@ -50,7 +51,7 @@ export function createBackupImportStore(
     async function runTask(
       name: NonNullable<BackupImportState['task']>['name'],
       fallback: ImportFailure,
-      run: (onProgress: (fraction: number) => void) => Promise<void>,
+      run: (onProgress: ProgressListener) => Promise<void>,
     ): Promise<void> {
       if (get().task) return;
       set({ task: { name, fraction: 0 } });

@@ -1,7 +1,7 @@
 import { loadAppState } from '../db/repositories/appStateRepository';
 import { listGaps } from '../db/repositories/gapRepository';
 import { listSamples } from '../db/repositories/sampleRepository';
-import { loadActivity } from '../db/repositories/usageRepository';
+import { loadLabeledSpans } from '../db/repositories/usageRepository';
 import { DAY_MS, floorToMinute } from '../domain/calendar/duration';
 import type { IndexTimeline } from '../domain/statistics/indexTimeline';
 import type { SqlConnection } from '../services/Database';
@@ -21,7 +21,7 @@ export async function loadIndexDetail(sql: SqlConnection): Promise<IndexDetail |
   const samples = await listSamples(sql, range);
   if (samples.length === 0) return null;
 
-  const { spans, labelsByPackageId } = await loadActivity(sql, range);
+  const { spans, labelsByPackageId } = await loadLabeledSpans(sql, range);
   return {
     timeline: { range, samples, spans, gaps: await listGaps(sql, range) },
     labelsByPackageId,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import {
   DEFAULT_SETTINGS,
-  resolveLanguage,
+  getEffectiveLanguage,
   type Language,
   type Settings,
 } from '../domain/settings/settings';
@@ -17,7 +17,7 @@ export interface SettingsState {
 
 export function createSettingsStore({ deviceInfo }: Services): StoreApi<SettingsState> {
   function selectLanguage(settings: Settings): Language {
-    const language = resolveLanguage(settings, deviceInfo.getLanguageCode());
+    const language = getEffectiveLanguage(settings, deviceInfo.getLanguageCode());
     if (i18n.language !== language) void i18n.changeLanguage(language);
     return language;
   }

@@ -1,5 +1,5 @@
 import { listAppDaySummaries, listAppTotals } from '../db/repositories/appDaySummaryRepository';
-import { findAppGrades, listAppGrades } from '../db/repositories/appGradeRepository';
+import { listAppGrades, listAppGradesByIds } from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
 import { listDaySummaries } from '../db/repositories/daySummaryRepository';
 import { listHourTotals } from '../db/repositories/hourSummaryRepository';
@@ -65,7 +65,7 @@ async function loadTrends(
   days: readonly PeriodDay[],
   packageIds: readonly string[],
 ): Promise<TrendedApp[]> {
-  const apps = await findAppGrades(sql, packageIds);
+  const apps = await listAppGradesByIds(sql, packageIds);
   const appDays = await listAppDaySummaries(sql, packageIds, getPeriodStart(today), today);
   return packageIds.flatMap((packageId) => {
     const app = apps.find((candidate) => candidate.packageId === packageId);

@@ -1,7 +1,8 @@
 import { listAppGrades } from '../db/repositories/appGradeRepository';
 import type { GoalValues } from '../domain/goals/goals';
-import { previewEdgeLight } from '../processing/previewEdgeLight';
+import type { ProgressListener } from '../domain/progress';
 import { syncInstalledApps } from '../processing/gradeApps';
+import { previewEdgeLight } from '../processing/outputs/previewEdgeLight';
 import { completeOnboarding, saveGoals } from '../processing/userChanges';
 import type { SqlConnection } from '../services/Database';
 import { reloadAppStores, useAppStores } from './appStores';
@@ -11,8 +12,8 @@ import { useDatabaseQuery, type Query } from './useDatabaseQuery';
 /** Each action rejects when it fails. After a save, processing continues in the background. */
 interface GoalActions {
   saveGoals(values: GoalValues): Promise<void>;
-  /** Also imports Android's history, and reports the imported fraction to `onProgress`. */
-  completeOnboarding(values: GoalValues, onProgress: (fraction: number) => void): Promise<void>;
+  /** Also imports Android's history. */
+  completeOnboarding(values: GoalValues, onProgress: ProgressListener): Promise<void>;
   previewEdgeLight(): Promise<void>;
 }
 

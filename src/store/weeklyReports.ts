@@ -1,5 +1,6 @@
-import { findAppGrades } from '../db/repositories/appGradeRepository';
+import { listAppGradesByIds } from '../db/repositories/appGradeRepository';
 import { loadAppState } from '../db/repositories/appStateRepository';
+import { listWeekDays } from '../db/repositories/daySummaryRepository';
 import { findWeeklyReport, listNewestReports } from '../db/repositories/weeklyReportRepository';
 import type { AppGrade } from '../domain/apps/appGrade';
 import { addDays, getWeekStart, listDates, type LocalDate } from '../domain/calendar/localDate';
@@ -12,7 +13,6 @@ import {
 } from '../domain/reports/weeklyReport';
 import { alignSummaries, type PeriodDay } from '../domain/statistics/period';
 import { getStage, type Stage } from '../domain/streak/stage';
-import { listWeekDays } from '../processing/weeklyReports';
 import type { SqlConnection } from '../services/Database';
 
 export const REPORT_PAGE_SIZE = 12;
@@ -58,7 +58,7 @@ export async function loadReportDetail(
   if (!report) return null;
   const { streak } = await loadAppState(sql);
   const packageIds = report.topApps.map(({ packageId }) => packageId);
-  const apps = await findAppGrades(sql, packageIds);
+  const apps = await listAppGradesByIds(sql, packageIds);
   return {
     report,
     days: alignSummaries(listDates(weekStart, DAYS_PER_WEEK), await listWeekDays(sql, weekStart)),

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../src/domain/calendar/duration';
 import { DEFAULT_GOALS } from '../../../src/domain/goals/goals';
-import { previewEdgeLight } from '../../../src/processing/previewEdgeLight';
-import { publishStatus } from '../../../src/processing/publishStatus';
+import { previewEdgeLight } from '../../../src/processing/outputs/previewEdgeLight';
+import { publishStatus } from '../../../src/processing/outputs/publishStatus';
 import { saveGoals } from '../../../src/processing/userChanges';
 import { createOutputPhone } from '../../support/createOutputPhone';
 import { ESSENTIAL_APP, MANAGED_APP, NEUTRAL_APP } from '../../support/createTestPhone';

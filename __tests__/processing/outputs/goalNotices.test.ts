@@ -1,5 +1,5 @@
 import { DEFAULT_GOALS } from '../../../src/domain/goals/goals';
-import { publishStatus } from '../../../src/processing/publishStatus';
+import { publishStatus } from '../../../src/processing/outputs/publishStatus';
 import { resumeAfterRestore } from '../../../src/processing/resumeAfterRestore';
 import { handleServiceTask } from '../../../src/processing/taskHandlers';
 import { saveGoals } from '../../../src/processing/userChanges';

@@ -1,6 +1,6 @@
 import { runWidgetTask } from '../../../dev/outputs/runAndroidTasks';
 import { createDatabase } from '../../../src/db/createDatabase';
-import { publishStatus } from '../../../src/processing/publishStatus';
+import { publishStatus } from '../../../src/processing/outputs/publishStatus';
 import { refreshUsage } from '../../../src/processing/refreshUsage';
 import { handleBackgroundTask } from '../../../src/processing/taskHandlers';
 import { createOutputPhone } from '../../support/createOutputPhone';

@@ -8,7 +8,7 @@ export function listAppGrades(sql: SqlConnection): Promise<AppGrade[]> {
 }
 
 /** Returns the rows that exist for `packageIds`. */
-export async function findAppGrades(
+export async function listAppGradesByIds(
   sql: SqlConnection,
   packageIds: readonly string[],
 ): Promise<AppGrade[]> {

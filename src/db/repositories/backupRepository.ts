@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../../domain/progress';
 import type { SqlConnection, SqlValue } from '../../services/Database';
 import { saveEntities, selectEntities, type Table } from '../table';
 import { TABLES } from '../tables';
@@ -60,11 +61,11 @@ export async function readTablePages(
   }
 }
 
-/** Replaces the rows of every table. `onProgress` receives the saved share, 0 to 1. */
+/** Replaces the rows of every table.  */
 export async function replaceAllRows(
   sql: SqlConnection,
   tables: TableRows,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressListener,
 ): Promise<void> {
   const rowCount = TABLE_NAMES.reduce((sum, name) => sum + tables[name].length, 0);
   let savedCount = 0;

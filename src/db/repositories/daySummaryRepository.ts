@@ -1,5 +1,5 @@
 import type { DaySummary } from '../../domain/calendar/daySummary';
-import type { LocalDate } from '../../domain/calendar/localDate';
+import { getWeekEnd, type LocalDate } from '../../domain/calendar/localDate';
 import type { TodayTotals } from '../../domain/status';
 import type { SqlConnection } from '../../services/Database';
 import { saveEntities, selectEntities } from '../table';
@@ -67,4 +67,8 @@ export async function deleteOpenDay(sql: SqlConnection, date: LocalDate): Promis
   for (const table of [TABLES.daySummaries, TABLES.hourSummaries, TABLES.appDaySummaries]) {
     await sql.execute(`DELETE FROM ${table.name} WHERE date = ?`, [date]);
   }
+}
+
+export function listWeekDays(sql: SqlConnection, weekStart: LocalDate): Promise<DaySummary[]> {
+  return listDaySummaries(sql, weekStart, getWeekEnd(weekStart));
 }

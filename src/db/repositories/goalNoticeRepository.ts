@@ -8,6 +8,6 @@ export function saveGoalNotices(sql: SqlConnection, notices: readonly GoalNotice
   return saveEntities(sql, TABLES.goalNotices, notices);
 }
 
-export function findGoalNotices(sql: SqlConnection, date: LocalDate): Promise<GoalNotice[]> {
+export function listRecordedNotices(sql: SqlConnection, date: LocalDate): Promise<GoalNotice[]> {
   return selectEntities(sql, TABLES.goalNotices, 'WHERE date = ?', [date]);
 }

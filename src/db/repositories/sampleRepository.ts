@@ -38,7 +38,10 @@ export function listSampleFigures(
 }
 
 /** Returns the value of the newest sample whose minute starts in `range`. */
-export async function findLastValue(sql: SqlConnection, range: TimeRange): Promise<number | null> {
+export async function findLastSampleValue(
+  sql: SqlConnection,
+  range: TimeRange,
+): Promise<number | null> {
   const [row] = await sql.selectRows<{ value: number }>(
     'SELECT value FROM index_samples WHERE minuteMs >= ? AND minuteMs < ? ORDER BY minuteMs DESC LIMIT 1',
     [range.startMs, range.endMs],

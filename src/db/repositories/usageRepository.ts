@@ -32,14 +32,17 @@ export async function replaceSessions(
   await saveEntities(sql, TABLES.sessions, sessions);
 }
 
-export interface Activity {
+export interface LabeledSpans {
   /** The sessions and screen-off spans that overlap the range, uncut and in time order. */
   spans: ActivitySpan[];
   labelsByPackageId: ReadonlyMap<string, string>;
 }
 
 /** One statement, because the service reads this every minute. */
-export async function loadActivity(sql: SqlConnection, range: TimeRange): Promise<Activity> {
+export async function loadLabeledSpans(
+  sql: SqlConnection,
+  range: TimeRange,
+): Promise<LabeledSpans> {
   const rows = await sql.selectRows<ActivitySpan & { label: string | null }>(
     `SELECT startMs, endMs, sessions.grade AS activity, packageId, label
      FROM sessions LEFT JOIN app_grades USING (packageId) WHERE ${buildSessionOverlap('?1', '?2')}

@@ -110,7 +110,7 @@ function getDisplayedChange(
 }
 
 /** Explains a `balanceIndex` under 99. */
-export function explainLastHour(balanceIndex: number, hour: LastHour): Reason {
+export function computeReason(balanceIndex: number, hour: LastHour): Reason {
   if (hour.samples.length === 0) return { kind: 'noData' };
   const getLabel = (packageId: string): string =>
     hour.labelsByPackageId.get(packageId) ?? packageId;
@@ -125,12 +125,14 @@ export function explainLastHour(balanceIndex: number, hour: LastHour): Reason {
   }
 
   const { hourChange } = hour;
-  const winner = selectContributor(contributors, hourChange);
-  const change = winner ? getDisplayedChange(winner, contributors, hourChange) : hourChange;
+  const mainContributor = selectContributor(contributors, hourChange);
+  const change = mainContributor
+    ? getDisplayedChange(mainContributor, contributors, hourChange)
+    : hourChange;
   if (change === 0) return { kind: 'steady' };
-  if (!winner) return { kind: 'windowShift', change };
+  if (!mainContributor) return { kind: 'windowShift', change };
 
-  const { packageId, minutes, isContinuous } = winner;
+  const { packageId, minutes, isContinuous } = mainContributor;
   const figures = { minutes, isContinuous, change };
   return packageId === null
     ? { kind: 'rest', ...figures }

@@ -23,9 +23,15 @@ export function toLocalDate(instantMs: number, timeZone: TimeZone): LocalDate {
   return toLocalMoment(instantMs, timeZone).format(DATE_FORMAT);
 }
 
+/** `month` is 1 for January. */
+export function splitDate(date: LocalDate): { year: number; month: number; day: number } {
+  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  return { year, month, day };
+}
+
 /** Passes fields, because moment's parser of ISO strings costs several times as much. */
 function toUtcMidnight(date: LocalDate): Moment {
-  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  const { year, month, day } = splitDate(date);
   return moment.utc([year, month - 1, day]);
 }
 
@@ -60,6 +66,11 @@ export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
 /** Returns the Monday of the week that holds `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return toUtcMidnight(date).startOf('isoWeek').format(DATE_FORMAT);
+}
+
+/** Returns the Sunday of the week that holds `date`. */
+export function getWeekEnd(date: LocalDate): LocalDate {
+  return toUtcMidnight(date).endOf('isoWeek').format(DATE_FORMAT);
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */

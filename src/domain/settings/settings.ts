@@ -31,7 +31,7 @@ export const DEFAULT_SETTINGS: Settings = {
   celebratedStage: 'egg',
 };
 
-export function resolveLanguage(
+export function getEffectiveLanguage(
   settings: Pick<Settings, 'language'>,
   deviceLanguageCode: string | null,
 ): Language {

@@ -2,7 +2,7 @@ import { loadAppState } from '../../db/repositories/appStateRepository';
 import type { AppState } from '../../domain/appState';
 import {
   DEFAULT_SETTINGS,
-  resolveLanguage,
+  getEffectiveLanguage,
   type Language,
   type ThemePreference,
 } from '../../domain/settings/settings';
@@ -38,6 +38,6 @@ export async function loadOutputSnapshot({
     .catch(() => ({ status: null, lastGlow: null }));
   const settings =
     stored.status?.settings ?? (await flagCache.loadFlags().catch(() => null)) ?? DEFAULT_SETTINGS;
-  const language = resolveLanguage(settings, deviceInfo.getLanguageCode());
+  const language = getEffectiveLanguage(settings, deviceInfo.getLanguageCode());
   return { ...stored, language, theme: settings.theme };
 }

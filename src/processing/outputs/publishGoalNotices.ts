@@ -1,4 +1,4 @@
-import { findGoalNotices, saveGoalNotices } from '../../db/repositories/goalNoticeRepository';
+import { listRecordedNotices, saveGoalNotices } from '../../db/repositories/goalNoticeRepository';
 import { toLocalDate } from '../../domain/calendar/localDate';
 import type { GoalName, GoalNotice, Goals } from '../../domain/goals/goals';
 import { listGoalNotices } from '../../domain/outputs/goalNotices';
@@ -35,7 +35,7 @@ async function listUnrecordedNotices(
 ): Promise<GoalNotice[]> {
   const date = notices[0]?.date;
   if (!date) return [];
-  const recorded = await database.read((sql) => findGoalNotices(sql, date));
+  const recorded = await database.read((sql) => listRecordedNotices(sql, date));
   return notices.filter(({ goal }) => !recorded.some((notice) => notice.goal === goal));
 }
 

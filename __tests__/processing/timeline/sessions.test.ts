@@ -1,11 +1,11 @@
-import { LAUNCHER_PACKAGE_ID } from '../../dev/scenarios/EventRecorder';
-import { listAppTotals } from '../../src/db/repositories/appDaySummaryRepository';
-import { listAppGrades } from '../../src/db/repositories/appGradeRepository';
-import { MINUTE_MS } from '../../src/domain/calendar/duration';
-import { EventType } from '../../src/domain/usage/androidEvent';
-import { syncInstalledApps } from '../../src/processing/gradeApps';
-import { MANAGED_APP, NEUTRAL_APP } from '../support/createTestPhone';
-import { createPhoneWithScreenOn, listSessionMinutes } from '../support/sessions';
+import { LAUNCHER_PACKAGE_ID } from '../../../dev/scenarios/EventRecorder';
+import { listAppTotals } from '../../../src/db/repositories/appDaySummaryRepository';
+import { listAppGrades } from '../../../src/db/repositories/appGradeRepository';
+import { MINUTE_MS } from '../../../src/domain/calendar/duration';
+import { EventType } from '../../../src/domain/usage/androidEvent';
+import { syncInstalledApps } from '../../../src/processing/gradeApps';
+import { MANAGED_APP, NEUTRAL_APP } from '../../support/createTestPhone';
+import { createPhoneWithScreenOn, listSessionMinutes } from '../../support/sessions';
 
 describe('sessions', () => {
   it('ends a session at the screen-off when its pause follows later', async () => {

@@ -1,19 +1,19 @@
-import { listClosedDays, saveDaySummary } from '../db/repositories/daySummaryRepository';
-import type { TrackedState } from '../domain/appState';
-import { getDayEndMs } from '../domain/calendar/dayRanges';
+import { listClosedDays, saveDaySummary } from '../../db/repositories/daySummaryRepository';
+import type { TrackedState } from '../../domain/appState';
+import { getDayEndMs } from '../../domain/calendar/dayRanges';
 import {
   addDays,
   getDateStartMs,
   getWeekStart,
   toLocalDate,
   type TimeZone,
-} from '../domain/calendar/localDate';
-import { rateDay } from '../domain/streak/rateDay';
-import type { OpenDay } from '../domain/usage/tracking';
-import type { SqlConnection } from '../services/Database';
-import { updateOpenDay } from './dayTotals';
+} from '../../domain/calendar/localDate';
+import { rateDay } from '../../domain/streak/rateDay';
+import type { OpenDay } from '../../domain/usage/tracking';
+import type { SqlConnection } from '../../services/Database';
+import { generateWeeklyReport } from './generateWeeklyReport';
 import { pruneHistory } from './pruneHistory';
-import { generateWeeklyReport } from './weeklyReports';
+import { updateOpenDay } from './updateOpenDay';
 
 /** Returns the day that holds `instantMs`: its local date, or the next date that is not closed. */
 export async function findDayAt(

@@ -1,31 +1,29 @@
-import { loadPriorWindow, saveSamples } from '../db/repositories/sampleRepository';
-import { replaceSessions, replaceUsageEvents } from '../db/repositories/usageRepository';
-import type { TrackedState } from '../domain/appState';
-import { simulateIndexWindows } from '../domain/balance/simulation';
-import { DAY_MS, floorToMinute, HOUR_MS } from '../domain/calendar/duration';
+import { loadPriorWindow, saveSamples } from '../../db/repositories/sampleRepository';
+import { replaceSessions, replaceUsageEvents } from '../../db/repositories/usageRepository';
+import type { TrackedState } from '../../domain/appState';
+import { simulateIndexWindows } from '../../domain/balance/simulation';
+import { DAY_MS, floorToMinute, HOUR_MS } from '../../domain/calendar/duration';
+import type { ProgressListener } from '../../domain/progress';
 import {
   advanceTimeline,
   getCheckpointState,
   type TimelineStep,
-} from '../domain/usage/advanceTimeline';
-import { EventType, type AndroidEvent } from '../domain/usage/androidEvent';
-import type { ClassifyPackage } from '../domain/usage/parseEvents';
+} from '../../domain/usage/advanceTimeline';
+import { EventType, type AndroidEvent } from '../../domain/usage/androidEvent';
+import type { ClassifyPackage } from '../../domain/usage/parseEvents';
 import {
   addAssumedShutdowns,
   addGradeChanges,
   countEventsThrough,
   sliceEvents,
-} from '../domain/usage/syntheticEvents';
-import type { Tracking } from '../domain/usage/tracking';
-import type { SqlConnection } from '../services/Database';
-import type { TrackingServices } from '../services/Services';
-import { ensureAppGrades } from './gradeApps';
+} from '../../domain/usage/syntheticEvents';
+import type { Tracking } from '../../domain/usage/tracking';
+import type { SqlConnection } from '../../services/Database';
+import type { TrackingServices } from '../../services/Services';
+import { ensureAppGrades } from '../gradeApps';
 
 /** The JavaScript thread is blocked while a step's events are parsed. */
 const MAX_EVENTS_PER_STEP = 5000;
-
-/** Receives the finished share, 0 to 1, of a run. */
-export type ProgressListener = (fraction: number) => void;
 
 /** Returns a classifier for every package that can be in the foreground from the checkpoint to `endMs`. */
 async function loadClassifier(

@@ -1,8 +1,8 @@
-import { selectEntities } from '../../src/db/table';
-import { TABLES } from '../../src/db/tables';
-import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
-import { processUsage } from '../../src/processing/processUsage';
-import { saveGoals } from '../../src/processing/userChanges';
+import { selectEntities } from '../../../src/db/table';
+import { TABLES } from '../../../src/db/tables';
+import { DEFAULT_GOALS } from '../../../src/domain/goals/goals';
+import { processUsage } from '../../../src/processing/processUsage';
+import { saveGoals } from '../../../src/processing/userChanges';
 import {
   createRestingPhone,
   createTestPhone,
@@ -10,7 +10,7 @@ import {
   MANAGED_APP,
   NEUTRAL_APP,
   type TestPhone,
-} from '../support/createTestPhone';
+} from '../../support/createTestPhone';
 
 const DAY_MINUTES = 24 * 60;
 

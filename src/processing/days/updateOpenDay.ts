@@ -1,16 +1,16 @@
-import { rebuildAppDaySummaries } from '../db/repositories/appDaySummaryRepository';
-import { deleteOpenDay, saveDaySummary } from '../db/repositories/daySummaryRepository';
+import { rebuildAppDaySummaries } from '../../db/repositories/appDaySummaryRepository';
+import { deleteOpenDay, saveDaySummary } from '../../db/repositories/daySummaryRepository';
 import {
   deleteHourSummaries,
   saveHourSummaries,
   sumHourSummaries,
-} from '../db/repositories/hourSummaryRepository';
-import type { TrackedState } from '../domain/appState';
-import { getDayEndMs, getHourStartMs, listHourRanges } from '../domain/calendar/dayRanges';
-import type { DaySummary } from '../domain/calendar/daySummary';
-import { roundToMinutes } from '../domain/calendar/duration';
-import type { TimeZone } from '../domain/calendar/localDate';
-import type { SqlConnection } from '../services/Database';
+} from '../../db/repositories/hourSummaryRepository';
+import type { TrackedState } from '../../domain/appState';
+import { getDayEndMs, getHourStartMs, listHourRanges } from '../../domain/calendar/dayRanges';
+import type { DaySummary } from '../../domain/calendar/daySummary';
+import { roundToMinutes } from '../../domain/calendar/duration';
+import type { TimeZone } from '../../domain/calendar/localDate';
+import type { SqlConnection } from '../../services/Database';
 
 /**
  * Stores the totals of the open day, whose records have changed from `changedFromMs` on. Returns

@@ -1,12 +1,12 @@
-import { deleteOpenDay } from '../db/repositories/daySummaryRepository';
-import { saveGap } from '../db/repositories/gapRepository';
-import { deleteHistoryInRange } from '../db/repositories/historyRepository';
-import type { TrackedState } from '../domain/appState';
-import type { TimeZone } from '../domain/calendar/localDate';
-import type { Interruption } from '../domain/usage/interruptions';
-import { resumeTrackingAt } from '../domain/usage/tracking';
-import type { SqlConnection } from '../services/Database';
-import { closeElapsedDays, findDayAt } from './closeDays';
+import { deleteOpenDay } from '../../db/repositories/daySummaryRepository';
+import { saveGap } from '../../db/repositories/gapRepository';
+import { deleteHistoryInRange } from '../../db/repositories/historyRepository';
+import type { TrackedState } from '../../domain/appState';
+import type { TimeZone } from '../../domain/calendar/localDate';
+import type { Interruption } from '../../domain/usage/interruptions';
+import { resumeTrackingAt } from '../../domain/usage/tracking';
+import type { SqlConnection } from '../../services/Database';
+import { closeElapsedDays, findDayAt } from '../days/closeDays';
 
 /** Replaces the open day with the day that holds `instantMs` under the changed clock. */
 async function reopenDayAt(
@@ -21,7 +21,7 @@ async function reopenDayAt(
 }
 
 /** Drops the open day's data after `nowMs`. Closed days keep theirs. */
-async function rewindTo(
+async function rewindTimeline(
   sql: SqlConnection,
   timeZone: TimeZone,
   state: TrackedState,
@@ -51,7 +51,7 @@ export async function applyInterruption(
 ): Promise<TrackedState> {
   let nextState: TrackedState;
   if (cause === 'clockSetBack') {
-    nextState = await rewindTo(sql, timeZone, state, resumeMs);
+    nextState = await rewindTimeline(sql, timeZone, state, resumeMs);
   } else {
     const startMs = state.tracking.pausedSinceMs ?? state.tracking.lastProcessedAtMs;
     await saveGap(sql, { startMs, endMs: resumeMs, cause });

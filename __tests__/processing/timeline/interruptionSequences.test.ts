@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { restoreBackup } from '../../src/backup/importBackup';
-import { decodePayload, encodePayload } from '../../src/backup/payload';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
-import { syncInstalledApps } from '../../src/processing/gradeApps';
-import { changeAppGrade } from '../../src/processing/userChanges';
-import { createNewPhone } from '../support/backups';
-import { createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
+import { restoreBackup } from '../../../src/backup/importBackup';
+import { decodePayload, encodePayload } from '../../../src/backup/payload';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/calendar/duration';
+import { syncInstalledApps } from '../../../src/processing/gradeApps';
+import { changeAppGrade } from '../../../src/processing/userChanges';
+import { createNewPhone } from '../../support/backups';
+import { createTestPhone, MANAGED_APP, type TestPhone } from '../../support/createTestPhone';
 
 /** Rejects when an import would refuse the phone's data. */
 async function exportContents({ services }: TestPhone) {

@@ -1,20 +1,16 @@
-import { listAppTotals } from '../db/repositories/appDaySummaryRepository';
-import { listDaySummaries } from '../db/repositories/daySummaryRepository';
-import { saveWeeklyReport } from '../db/repositories/weeklyReportRepository';
-import type { DaySummary } from '../domain/calendar/daySummary';
-import { roundToMinutes } from '../domain/calendar/duration';
+import { listAppTotals } from '../../db/repositories/appDaySummaryRepository';
+import { listWeekDays } from '../../db/repositories/daySummaryRepository';
+import { saveWeeklyReport } from '../../db/repositories/weeklyReportRepository';
+import { roundToMinutes } from '../../domain/calendar/duration';
 import {
   addDays,
   getDateStartMs,
+  getWeekEnd,
   type LocalDate,
   type TimeZone,
-} from '../domain/calendar/localDate';
-import { DAYS_PER_WEEK, summarizeWeek, TOP_APP_COUNT } from '../domain/reports/weeklyReport';
-import type { SqlConnection } from '../services/Database';
-
-export function listWeekDays(sql: SqlConnection, weekStart: LocalDate): Promise<DaySummary[]> {
-  return listDaySummaries(sql, weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
-}
+} from '../../domain/calendar/localDate';
+import { DAYS_PER_WEEK, summarizeWeek, TOP_APP_COUNT } from '../../domain/reports/weeklyReport';
+import type { SqlConnection } from '../../services/Database';
 
 /** Stores the report of a finished week, if the week has data and ends after onboarding. */
 export async function generateWeeklyReport(
@@ -29,7 +25,7 @@ export async function generateWeeklyReport(
   if (!totals) return;
 
   const previousTotals = summarizeWeek(await listWeekDays(sql, addDays(weekStart, -DAYS_PER_WEEK)));
-  const appTotals = await listAppTotals(sql, weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
+  const appTotals = await listAppTotals(sql, weekStart, getWeekEnd(weekStart));
   await saveWeeklyReport(sql, {
     ...totals,
     weekStart,

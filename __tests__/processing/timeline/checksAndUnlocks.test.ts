@@ -1,7 +1,7 @@
-import { LAUNCHER_PACKAGE_ID } from '../../dev/scenarios/EventRecorder';
-import { EventType } from '../../src/domain/usage/androidEvent';
-import { NEUTRAL_APP } from '../support/createTestPhone';
-import { createPhoneWithScreenOn } from '../support/sessions';
+import { LAUNCHER_PACKAGE_ID } from '../../../dev/scenarios/EventRecorder';
+import { EventType } from '../../../src/domain/usage/androidEvent';
+import { NEUTRAL_APP } from '../../support/createTestPhone';
+import { createPhoneWithScreenOn } from '../../support/sessions';
 
 describe('checks and unlocks', () => {
   it.each([

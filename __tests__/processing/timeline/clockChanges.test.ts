@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/calendar/duration';
 import {
   createRestingPhone,
   createTestPhone,
   MANAGED_APP,
   type TestPhone,
-} from '../support/createTestPhone';
+} from '../../support/createTestPhone';
 
 const YEAR_MS = 365 * DAY_MS;
 

@@ -1,6 +1,6 @@
-import { EventType } from '../../src/domain/usage/androidEvent';
-import { MANAGED_APP, NEUTRAL_APP, type TestPhone } from '../support/createTestPhone';
-import { createPhoneWithScreenOn, listSessionMinutes } from '../support/sessions';
+import { EventType } from '../../../src/domain/usage/androidEvent';
+import { MANAGED_APP, NEUTRAL_APP, type TestPhone } from '../../support/createTestPhone';
+import { createPhoneWithScreenOn, listSessionMinutes } from '../../support/sessions';
 
 async function listScreenMinutes(phone: TestPhone) {
   return (await phone.listDays()).map((day) => day.screenMin);

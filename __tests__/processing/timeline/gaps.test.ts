@@ -1,6 +1,11 @@
-import { listGaps } from '../../src/db/repositories/gapRepository';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/calendar/duration';
-import { ALL_TIME, createTestPhone, MANAGED_APP, type TestPhone } from '../support/createTestPhone';
+import { listGaps } from '../../../src/db/repositories/gapRepository';
+import { DAY_MS, MINUTE_MS } from '../../../src/domain/calendar/duration';
+import {
+  ALL_TIME,
+  createTestPhone,
+  MANAGED_APP,
+  type TestPhone,
+} from '../../support/createTestPhone';
 
 const loadGaps = (phone: TestPhone) =>
   phone.services.database.read((sql) => listGaps(sql, ALL_TIME));

@@ -1,10 +1,10 @@
-import type { Services } from '../services/Services';
-import { loadOutputSnapshot } from './outputs/loadOutputSnapshot';
-import { getOutputCache } from './outputs/outputCache';
-import { publishEdgeLight } from './outputs/publishEdgeLight';
-import { publishGoalNotices } from './outputs/publishGoalNotices';
-import { publishNotification } from './outputs/publishNotification';
-import { publishWidgets } from './outputs/publishWidgets';
+import type { Services } from '../../services/Services';
+import { loadOutputSnapshot } from './loadOutputSnapshot';
+import { getOutputCache } from './outputCache';
+import { publishEdgeLight } from './publishEdgeLight';
+import { publishGoalNotices } from './publishGoalNotices';
+import { publishNotification } from './publishNotification';
+import { publishWidgets } from './publishWidgets';
 
 /** In order: `scheduleRun` needs the service that the notification starts. */
 const PUBLISHERS = {

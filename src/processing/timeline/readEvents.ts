@@ -1,7 +1,7 @@
-import { DAY_MS } from '../domain/calendar/duration';
-import type { AndroidEvent } from '../domain/usage/androidEvent';
-import { enforceTimeOrder } from '../domain/usage/syntheticEvents';
-import type { UsageSource } from '../services/UsageSource';
+import { DAY_MS } from '../../domain/calendar/duration';
+import type { AndroidEvent } from '../../domain/usage/androidEvent';
+import { enforceTimeOrder } from '../../domain/usage/syntheticEvents';
+import type { UsageSource } from '../../services/UsageSource';
 
 /** Android keeps about ten days, so whatever is older than this fits in the first page. */
 const MAX_PAGE_COUNT = 14;

@@ -1,8 +1,8 @@
-import { listGaps } from '../db/repositories/gapRepository';
-import { deleteHistoryBefore } from '../db/repositories/historyRepository';
-import { DAY_MS } from '../domain/calendar/duration';
-import { toLocalDate, type TimeZone } from '../domain/calendar/localDate';
-import type { SqlConnection } from '../services/Database';
+import { listGaps } from '../../db/repositories/gapRepository';
+import { deleteHistoryBefore } from '../../db/repositories/historyRepository';
+import { DAY_MS } from '../../domain/calendar/duration';
+import { toLocalDate, type TimeZone } from '../../domain/calendar/localDate';
+import type { SqlConnection } from '../../services/Database';
 
 const RETENTION_MS = 35 * DAY_MS;
 
