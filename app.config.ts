@@ -78,7 +78,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    // Mods run in reverse order, so Dorong's plugins come first to have the last word.
+    // Mods run in reverse order, so Dorong's plugins come first in order to run last.
     './plugins/withBuildTypes.ts',
     './plugins/withDataExtractionRules.ts',
     './plugins/withMinimalManifest.ts',

@@ -19,7 +19,7 @@ test('Index Detail explains a gap under the finger', async ({ app }) => {
 test('Index Detail lists a new session among the largest drops', async ({ app }) => {
   await app.open({ scenario: 'fully-rested' });
   await openIndexDetail(app);
-  await app.useApp(PackageId.TIKTOK, 60);
+  await app.runApp(PackageId.TIKTOK, 60);
 
   await expect(app.page.getByLabel('TikTok, Managed, 11:30 · 1 h, −21')).toBeVisible();
 });

@@ -16,7 +16,7 @@ test('30 minutes in a managed app lower the ring by about 9 and name the app', a
   await app.open({ scenario: 'fully-rested' });
   await expect.poll(() => readBalanceIndex(app)).toBe(99);
 
-  await app.useApp(PackageId.TIKTOK, 30);
+  await app.runApp(PackageId.TIKTOK, 30);
 
   await expect(app.getText('TikTok 30 min in a row: −9')).toBeVisible();
   await expect.poll(() => readBalanceIndex(app)).toBe(90);

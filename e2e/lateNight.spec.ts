@@ -7,7 +7,7 @@ test('a binge past midnight is carried over, and every screen shows one recovery
 }) => {
   await app.open({ scenario: 'first-day', time: '2026-03-19T20:00' });
 
-  await app.useApp(PackageId.TIKTOK, 270);
+  await app.runApp(PackageId.TIKTOK, 270);
   await expect(app.getText('Your index is at its lowest after TikTok.')).toBeVisible();
   await expect(app.getText('Carried over from last night')).toBeVisible();
 

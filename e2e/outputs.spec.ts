@@ -9,7 +9,7 @@ test('with the app closed, a long session reaches the notification, the widgets 
   await app.open({ view: 'outputs', scenario: 'fully-rested' });
   await expect(page.getByRole('img', { name: 'Dorong index 99, Balanced' })).toHaveCount(3);
 
-  await app.useApp(PackageId.TIKTOK, 125);
+  await app.runApp(PackageId.TIKTOK, 125);
 
   await expect(notifications).toHaveText([
     /TikTok 125 min in a row/,

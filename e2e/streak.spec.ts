@@ -1,6 +1,5 @@
+import { MINUTES_PER_DAY } from '../src/domain/calendar/duration';
 import { expect, test } from './support/test';
-
-const MINUTES_PER_DAY = 1440;
 
 test('a shielded day shows the goal that it broke', async ({ app }) => {
   await app.open();

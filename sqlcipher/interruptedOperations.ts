@@ -1,6 +1,6 @@
 import { VERSION_1_BACKUP, VERSION_1_PASSWORD } from '../__tests__/fixtures/version1';
 import { importBytes } from '../__tests__/support/backups';
-import { createFakeServices, type FakeServices } from '../dev/fakes/createFakeServices';
+import { createFakeServices, type FakeDevice } from '../dev/fakes/createFakeServices';
 import { buildScenario } from '../dev/scenarios/buildScenario';
 import { generateUsageEvents } from '../dev/scenarios/generateUsageEvents';
 import { createSampleApps } from '../dev/scenarios/sampleApps';
@@ -8,13 +8,11 @@ import { SCENARIOS } from '../dev/scenarios/scenarios';
 import { processUsage } from '../src/processing/processUsage';
 import type { DatabaseDriver } from '../src/services/Database';
 
-type Device = FakeServices<DatabaseDriver>;
-
 const SATURDAY_MS = Date.parse('2027-01-16T23:00Z');
 const TUESDAY_MS = Date.parse('2027-01-19T12:00Z');
 
 /** Returns the same device in every process, three days after the run of `fillDatabase`. */
-export function createDevice(driver: DatabaseDriver): Device {
+export function createDevice(driver: DatabaseDriver): FakeDevice {
   const device = createFakeServices({ driver, nowMs: TUESDAY_MS });
   device.keyStore.secret = JSON.stringify({ keyHex: '01'.repeat(32), historyStartMs: 0 });
   device.clock.uptime.bootCount += 1;
@@ -29,13 +27,13 @@ export function fillDatabase(driver: DatabaseDriver): Promise<void> {
 
 /** Each is one transaction. */
 export const OPERATIONS = {
-  async catchUp(device: Device): Promise<void> {
+  async catchUp(device: FakeDevice): Promise<void> {
     const usage = { seed: 1, firstDate: '2027-01-16', dayCount: 4, eventsPerDay: 900 };
     const apps = createSampleApps();
     device.usageSource.addEvents(generateUsageEvents({ ...usage, apps, timeZone: device.clock }));
     await processUsage(device);
   },
-  import: (device: Device): Promise<void> =>
+  import: (device: FakeDevice): Promise<void> =>
     importBytes(device, VERSION_1_BACKUP, VERSION_1_PASSWORD),
 };
 export type OperationName = keyof typeof OPERATIONS;

@@ -1,7 +1,8 @@
+import { LARGE_WIDGET, SMALL_WIDGET } from '../../dev/fakes/FakeWidgetHost';
 import { runWidgetTask } from '../../dev/outputs/runAndroidTasks';
 import { createOutputPhone } from '../support/createOutputPhone';
 import { MANAGED_APP } from '../support/createTestPhone';
-import { LARGE_WIDGET, readWidget, SMALL_WIDGET } from '../support/readWidget';
+import { readWidget } from '../support/readWidget';
 
 it('check 6: the sixth unlock for a goal of 5 posts one notice and covers no app', async () => {
   const phone = await createOutputPhone({ unlocks: 5 });

@@ -1,6 +1,5 @@
+import { MINUTES_PER_DAY } from '../../src/domain/calendar/duration';
 import { createTestPhone, MANAGED_APP } from '../support/createTestPhone';
-
-const MINUTES_PER_DAY = 1440;
 
 async function simulateGoalDays(phone, dayCount) {
   phone.rest(dayCount * MINUTES_PER_DAY);

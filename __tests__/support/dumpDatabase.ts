@@ -1,6 +1,6 @@
 import type { Database } from '../../src/services/Database';
 
-export type DatabaseDump = Record<string, Record<string, unknown>[]>;
+type DatabaseDump = Record<string, Record<string, unknown>[]>;
 
 /**
  * Returns every row of every table that SQLite lists, independently of the app's table definitions.

@@ -4,10 +4,6 @@ import {
 } from 'react-native-android-widget/src/api/build-widget-tree';
 import type { TestPhone } from './createTestPhone';
 
-export const SMALL_WIDGET = { widgetId: 1, widthDp: 110, heightDp: 110 };
-export const MEDIUM_WIDGET = { widgetId: 1, widthDp: 350, heightDp: 112 };
-export const LARGE_WIDGET = { widgetId: 1, widthDp: 350, heightDp: 282 };
-
 function listProps({ props, children = [] }: WidgetTree): Record<string, unknown>[] {
   return [props as Record<string, unknown>, ...children.flatMap(listProps)];
 }

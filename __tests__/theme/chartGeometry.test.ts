@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '../../src/domain/calendar/duration';
 import {
+  buildBarPath,
+  buildHatchPath,
+  buildIndexAreaPath,
+  buildIndexLinePath,
+  buildPolylinePath,
   createIndexScale,
   createLinearScale,
-  describeBar,
-  describeHatch,
-  describeIndexArea,
-  describeIndexLine,
-  describePolyline,
   listAxisTicks,
 } from '../../src/theme/chartGeometry';
 
@@ -38,47 +38,47 @@ describe('listAxisTicks', () => {
   });
 });
 
-describe('describeIndexLine', () => {
+describe('buildIndexLinePath', () => {
   it('breaks the line at a minute without a sample', () => {
     const samples = createSamples([80, 79, null, 78]);
-    expect(describeIndexLine(samples, scaleX, scaleY)).toBe('M0 80L1 80L2 79M3 78L4 78');
+    expect(buildIndexLinePath(samples, scaleX, scaleY)).toBe('M0 80L1 80L2 79M3 78L4 78');
   });
 
   it('omits the inner vertices of a flat part', () => {
     const samples = createSamples([98, 99, 99, 99, 99]);
-    expect(describeIndexLine(samples, scaleX, scaleY)).toBe('M0 98L1 98L2 99L5 99');
+    expect(buildIndexLinePath(samples, scaleX, scaleY)).toBe('M0 98L1 98L2 99L5 99');
   });
 
   it('is empty without samples', () => {
-    expect(describeIndexLine([], scaleX, scaleY)).toBe('');
+    expect(buildIndexLinePath([], scaleX, scaleY)).toBe('');
   });
 });
 
-describe('describeIndexArea', () => {
+describe('buildIndexAreaPath', () => {
   it('closes each run at the value 1', () => {
-    expect(describeIndexArea(createSamples([80, null, 78]), scaleX, scaleY)).toBe(
+    expect(buildIndexAreaPath(createSamples([80, null, 78]), scaleX, scaleY)).toBe(
       'M0 1L0 80L1 80L1 1ZM2 1L2 78L3 78L3 1Z',
     );
   });
 });
 
-describe('describeBar', () => {
+describe('buildBarPath', () => {
   it('limits the radius to the height of a low bar', () => {
-    expect(describeBar({ x: 0, width: 10, topY: 18, bottomY: 20 }, 6)).toBe(
+    expect(buildBarPath({ x: 0, width: 10, topY: 18, bottomY: 20 }, 6)).toBe(
       'M0 20L0 20A2 2 0 0 1 2 18L8 18A2 2 0 0 1 10 20L10 20Z',
     );
   });
 });
 
-describe('describeHatch', () => {
+describe('buildHatchPath', () => {
   it('cuts each line at the edges of the box', () => {
-    expect(describeHatch({ x: 0, width: 4, topY: 0, bottomY: 10 }, 6)).toBe('M0 6L4 2M2 10L4 8');
+    expect(buildHatchPath({ x: 0, width: 4, topY: 0, bottomY: 10 }, 6)).toBe('M0 6L4 2M2 10L4 8');
   });
 });
 
-describe('describePolyline', () => {
+describe('buildPolylinePath', () => {
   it('breaks the line at a null point', () => {
     const points = [{ x: 0, y: 1 }, { x: 1, y: 2 }, null, { x: 3, y: 4 }];
-    expect(describePolyline(points)).toBe('M0 1L1 2M3 4');
+    expect(buildPolylinePath(points)).toBe('M0 1L1 2M3 4');
   });
 });

@@ -1,4 +1,4 @@
-import { describeRingArc, getRingPoint } from '../../src/theme/ringGeometry';
+import { buildRingArcPath, getRingPoint } from '../../src/theme/ringGeometry';
 
 describe('getRingPoint', () => {
   it('puts the middle index at the top', () => {
@@ -13,16 +13,16 @@ describe('getRingPoint', () => {
   });
 });
 
-describe('describeRingArc', () => {
+describe('buildRingArcPath', () => {
   it('takes the small arc up to 180 degrees', () => {
-    expect(describeRingArc(67, 100)).toContain('A100 100 0 0 1');
+    expect(buildRingArcPath(67, 100)).toContain('A100 100 0 0 1');
   });
 
   it('takes the large arc beyond 180 degrees', () => {
-    expect(describeRingArc(68, 100)).toContain('A100 100 0 1 1');
+    expect(buildRingArcPath(68, 100)).toContain('A100 100 0 1 1');
   });
 
   it('gives the lowest index a non-zero length', () => {
-    expect(describeRingArc(1, 100)).toBe('M-74.31 66.91A100 100 0 0 1 -74.47 66.74');
+    expect(buildRingArcPath(1, 100)).toBe('M-74.31 66.91A100 100 0 0 1 -74.47 66.74');
   });
 });

@@ -2,7 +2,7 @@ import type { Clock } from '../../src/services/Clock';
 import type { Documents, PickedDocument } from '../../src/services/Documents';
 import { Emitter } from './Emitter';
 
-export interface FakeDocument {
+interface FakeDocument {
   fileName: string;
   bytes: Uint8Array;
 }

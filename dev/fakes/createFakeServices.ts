@@ -37,7 +37,10 @@ export interface FakeServices<Driver extends DatabaseDriver = SqlJsDriver> exten
   widgetHost: FakeWidgetHost;
 }
 
-export interface FakeServicesOptions<Driver> {
+/** The fake services on any database driver. */
+export type FakeDevice = FakeServices<DatabaseDriver>;
+
+interface FakeServicesOptions<Driver> {
   driver: Driver;
   nowMs: number;
   /** An IANA name; UTC by default. */

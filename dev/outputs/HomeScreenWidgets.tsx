@@ -1,14 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+import { LARGE_WIDGET, MEDIUM_WIDGET, SMALL_WIDGET } from '../fakes/FakeWidgetHost';
 import type { PhoneSimulator } from '../preview/PhoneSimulator';
 import { useEmitter } from './useEmitter';
 import { WidgetElement } from './WidgetElement';
 
-const WIDGET_SIZES = [
-  { widthDp: 110, heightDp: 110 },
-  { widthDp: 350, heightDp: 112 },
-  { widthDp: 350, heightDp: 282 },
-];
+const WIDGET_SIZES = [SMALL_WIDGET, MEDIUM_WIDGET, LARGE_WIDGET];
 
 /** Places one widget of each layout, and shows what the app draws into them. */
 export function HomeScreenWidgets({ phone }: { phone: PhoneSimulator }): ReactElement {

@@ -5,18 +5,15 @@ import {
   handleServiceTask,
   handleWidgetTask,
 } from '../../src/processing/taskHandlers';
-import type { DatabaseDriver } from '../../src/services/Database';
-import type { PlacedWidget } from '../../src/services/WidgetHost';
-import type { FakeServices } from '../fakes/createFakeServices';
-
-type Device = FakeServices<DatabaseDriver>;
+import type { WidgetInstance } from '../../src/services/WidgetHost';
+import type { FakeDevice } from '../fakes/createFakeServices';
 
 export const BACKGROUND_INTERVAL_MS = 15 * MINUTE_MS;
 const SCREEN_INFO = { screenWidthDp: 390, screenHeightDp: 844, density: 3, densityDpi: 480 };
 
 /** Moves the clock to `endMs`, starting the service's and the background task's runs on the way. */
 export async function runScheduledTasks(
-  device: Device,
+  device: FakeDevice,
   endMs: number,
   screen: 'on' | 'off',
 ): Promise<void> {
@@ -35,8 +32,8 @@ export async function runScheduledTasks(
 
 /** Adds or resizes `widget` on the home screen, and starts the task that the launcher would. */
 export function runWidgetTask(
-  device: Device,
-  widget: PlacedWidget,
+  device: FakeDevice,
+  widget: WidgetInstance,
   widgetAction: WidgetTaskHandlerProps['widgetAction'] = 'WIDGET_ADDED',
 ): Promise<void> {
   const { widgetHost } = device;

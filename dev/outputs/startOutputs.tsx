@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { loadPreviewFonts } from '../loadPreviewFonts';
 import { loadPreviewServices, savePreviewServices } from '../preview/loadPreviewServices';
 import { PhoneSimulator } from '../preview/PhoneSimulator';
-import { announcePreview } from '../preview/previewHandle';
+import { exposePreviewHandle } from '../preview/previewHandle';
 import type { PreviewOptions } from '../preview/previewOptions';
 import { GlowOverlay } from './GlowOverlay';
 import { Outputs } from './Outputs';
@@ -17,5 +17,5 @@ export async function startOutputs(options: PreviewOptions): Promise<void> {
       <GlowOverlay edgeLight={services.edgeLight} />
     </>,
   );
-  announcePreview({ phone, save: () => savePreviewServices(services) });
+  exposePreviewHandle({ phone, save: () => savePreviewServices(services) });
 }

@@ -58,7 +58,7 @@ export function PhoneControls({ phone }: { phone: PhoneSimulator }): ReactElemen
           </select>
         </div>
         <div>
-          <button onClick={() => void phone.useApp(packageId, minutes)}>Use the app</button>
+          <button onClick={() => void phone.runApp(packageId, minutes)}>Use the app</button>
           <button onClick={() => void phone.turnScreenOff(minutes)}>Screen off</button>
           <button onClick={() => void phone.unlockScreen()}>Unlock once</button>
         </div>

@@ -25,8 +25,11 @@ export class PhoneSimulator extends Emitter {
     super();
   }
 
-  useApp(packageId: string, minutes: number): Promise<void> {
-    return this.leaveDorong((recorder) => recorder.useApp(packageId, minutes * MINUTE_MS), 'on');
+  runApp(packageId: string, minutes: number): Promise<void> {
+    return this.runInBackground(
+      (recorder) => recorder.runApp(packageId, minutes * MINUTE_MS),
+      'on',
+    );
   }
 
   /** Ends with one unlock. */
@@ -68,7 +71,7 @@ export class PhoneSimulator extends Emitter {
   }
 
   private lockAndUnlock(screenOffMs: number): Promise<void> {
-    return this.leaveDorong((recorder) => {
+    return this.runInBackground((recorder) => {
       recorder.lockScreen();
       recorder.nowMs += screenOffMs;
       recorder.unlockScreen();
@@ -76,14 +79,14 @@ export class PhoneSimulator extends Emitter {
   }
 
   /** Logs the events of `act`, and starts the runs that Android would start meanwhile. */
-  private async leaveDorong(
+  private async runInBackground(
     act: (recorder: EventRecorder) => void,
     screen: 'on' | 'off',
   ): Promise<void> {
     const { appLifecycle, clock, deviceInfo, usageSource } = this.services;
     const recorder = new EventRecorder(clock.getNowMs(), deviceInfo.applicationId);
     act(recorder);
-    recorder.useApp(deviceInfo.applicationId, SECOND_MS);
+    recorder.runApp(deviceInfo.applicationId, SECOND_MS);
     usageSource.addEvents(recorder.events);
 
     this.setBusy(true);

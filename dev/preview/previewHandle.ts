@@ -4,7 +4,7 @@ import type { PhoneSimulator } from './PhoneSimulator';
 const READY_EVENT = 'previewready';
 
 /** What the app's window offers to the control panel and to browser tests. */
-export interface PreviewHandle {
+interface PreviewHandle {
   phone: PhoneSimulator;
   /** Resolves once a reload would resume from the present state. */
   save(): Promise<void>;
@@ -17,7 +17,7 @@ declare global {
 }
 
 /** Sets `window.preview` in the top window, which is the panel's when the app is in its frame. */
-export function announcePreview(handle: PreviewHandle): void {
+export function exposePreviewHandle(handle: PreviewHandle): void {
   window.parent.preview = handle;
   window.parent.dispatchEvent(new Event(READY_EVENT));
 }

@@ -4,8 +4,8 @@ import type { PermissionPrompt } from '../fakes/FakePermissions';
 import { loadPreviewFonts } from '../loadPreviewFonts';
 import { loadPreviewServices, savePreviewServices } from './loadPreviewServices';
 import { PERMISSION_LABELS, PhoneSimulator } from './PhoneSimulator';
+import { exposePreviewHandle } from './previewHandle';
 import type { PreviewOptions } from './previewOptions';
-import { announcePreview } from './previewHandle';
 import { simulateFontScale } from './simulateFontScale';
 
 /** Stands in for Android's permission dialog and settings pages. */
@@ -36,5 +36,5 @@ export async function startApp(options: PreviewOptions): Promise<void> {
   if (options.textScale) simulateFontScale(options.textScale);
 
   registerRootComponent(() => <App services={services} />);
-  announcePreview({ phone, save });
+  exposePreviewHandle({ phone, save });
 }

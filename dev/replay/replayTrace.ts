@@ -13,7 +13,7 @@ import { completeOnboarding } from '../../src/processing/userChanges';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { SqlJsDriver } from '../fakes/SqlJsDriver';
 
-export interface ReplayOptions {
+interface ReplayOptions {
   timeZoneName: string;
   presets: PackagePresets;
   stepMinutes: number;

@@ -28,11 +28,11 @@ export class EventRecorder {
   unlockScreen(): void {
     this.recordEvent(EventType.SCREEN_INTERACTIVE, SYSTEM);
     this.recordEvent(EventType.KEYGUARD_HIDDEN, SYSTEM);
-    this.useApp(LAUNCHER_PACKAGE_ID, UNLOCK_DURATION_MS);
+    this.runApp(LAUNCHER_PACKAGE_ID, UNLOCK_DURATION_MS);
   }
 
   /** Shows `activityCount` activities of the app in turn, and leaves the last one on screen. */
-  useApp(packageId: string, durationMs: number, activityCount = 1): void {
+  runApp(packageId: string, durationMs: number, activityCount = 1): void {
     const startMs = this.nowMs;
     for (let activityIndex = 0; activityIndex < activityCount; activityIndex += 1) {
       this.closeActivity();

@@ -1,21 +1,18 @@
 import { loadAppState, saveAppState } from '../../src/db/repositories/appStateRepository';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/calendar/duration';
 import { addDays, toLocalDate } from '../../src/domain/calendar/localDate';
-import { DEFAULT_GOALS, goalValuesSchema } from '../../src/domain/goals/goals';
+import { DEFAULT_GOALS } from '../../src/domain/goals/goals';
 import type { ThemePreference } from '../../src/domain/settings/settings';
 import { getStage } from '../../src/domain/streak/stage';
 import type { AndroidEvent } from '../../src/domain/usage/androidEvent';
-import { completeOnboarding } from '../../src/processing/userChanges';
-import { processUsage } from '../../src/processing/processUsage';
 import { syncInstalledApps } from '../../src/processing/gradeApps';
-import type { DatabaseDriver } from '../../src/services/Database';
-import type { FakeServices } from '../fakes/createFakeServices';
+import { processUsage } from '../../src/processing/processUsage';
+import { completeOnboarding } from '../../src/processing/userChanges';
+import type { FakeDevice } from '../fakes/createFakeServices';
 import { EventRecorder, LAUNCHER_PACKAGE_ID, UNLOCK_DURATION_MS } from './EventRecorder';
 import { generateUsageEvents } from './generateUsageEvents';
 import { createOwnApp } from './sampleApps';
 import type { Scenario, Step } from './scenarios';
-
-type Device = FakeServices<DatabaseDriver>;
 
 const SEED = 7;
 const EVENTS_PER_DAY = 900;
@@ -32,14 +29,14 @@ function recordLastSteps(steps: Step[], nowMs: number, applicationId: string): A
       recorder.nowMs += minutes * MINUTE_MS - UNLOCK_DURATION_MS;
       recorder.unlockScreen();
     } else {
-      recorder.useApp(packageId, minutes * MINUTE_MS);
+      recorder.runApp(packageId, minutes * MINUTE_MS);
     }
   }
-  recorder.useApp(applicationId, SECOND_MS);
+  recorder.runApp(applicationId, SECOND_MS);
   return recorder.events;
 }
 
-function fillEventLog(device: Device, scenario: Scenario, nowMs: number): void {
+function fillEventLog(device: FakeDevice, scenario: Scenario, nowMs: number): void {
   const lastEvents = recordLastSteps(scenario.lastSteps, nowMs, device.deviceInfo.applicationId);
   const pastDayCount = Math.ceil(scenario.historyHours / 24);
   const profiles = Object.entries(scenario.profilesByDaysAgo);
@@ -60,7 +57,7 @@ function fillEventLog(device: Device, scenario: Scenario, nowMs: number): void {
 }
 
 async function processHistory(
-  device: Device,
+  device: FakeDevice,
   { accessGap }: Scenario,
   onboardedAtMs: number,
   nowMs: number,
@@ -72,7 +69,7 @@ async function processHistory(
 
   device.clock.setWallClock(onboardedAtMs);
   await syncInstalledApps(device);
-  await completeOnboarding(device, goalValuesSchema.parse(DEFAULT_GOALS));
+  await completeOnboarding(device, DEFAULT_GOALS);
   if (accessGap) {
     const gapEndMs = nowMs - accessGap.toHoursAgo * HOUR_MS;
     await processAt(nowMs - accessGap.fromHoursAgo * HOUR_MS);
@@ -85,7 +82,7 @@ async function processHistory(
 }
 
 /** Applies `theme`, and marks the current stage as celebrated so that Home opens undisturbed. */
-async function applySettings(device: Device, theme: ThemePreference): Promise<void> {
+async function applySettings(device: FakeDevice, theme: ThemePreference): Promise<void> {
   const { language, onboarded } = await device.database.write(async (sql) => {
     const { settings, streak } = await loadAppState(sql);
     const celebratedStage = getStage(streak.totalGoalDays);
@@ -97,7 +94,7 @@ async function applySettings(device: Device, theme: ThemePreference): Promise<vo
 
 /** Takes a new `device` through `scenario` up to `nowMs`, using the app's real processing. */
 export async function buildScenario(
-  device: Device,
+  device: FakeDevice,
   scenario: Scenario,
   nowMs: number,
   theme: ThemePreference = 'system',

@@ -2,9 +2,9 @@ import type { DayProfile } from './generateUsageEvents';
 import { createRandom } from './random';
 
 const SEED = 3;
-/** Leaves a binge time to recover, so that it does not break the next day's floor too. */
-const BINGE_END_HOUR = 19;
-/** Multiplies the long sessions of each seven days, the latest first: use has come down. */
+/** Early enough that a day of heavy use does not break the next day's floor too. */
+const HEAVY_USE_END_HOUR = 19;
+/** Multiplies the long sessions of each seven days, the latest first: use declines over time. */
 const WEEK_FACTORS = [0.6, 1.1, 0.7, 1.1, 1.15, 1];
 /** Multiplies them by `daysAgo % 7`. Seen from a Thursday, the weekend is the heaviest. */
 const DAY_FACTORS = [0.75, 0.9, 0.6, 0.8, 1.1, 1.15, 1];
@@ -51,12 +51,12 @@ export function createFiveWeekProfiles(): Record<number, DayProfile> {
   return {
     ...goalDays,
     // The first two come before any shield and are missed; shields cover the next three.
-    33: createHeavyProfile(74, 220, 290, BINGE_END_HOUR),
-    31: createHeavyProfile(66, 300, 230, BINGE_END_HOUR),
-    26: createHeavyProfile(88, 170, 380, BINGE_END_HOUR),
+    33: createHeavyProfile(74, 220, 290, HEAVY_USE_END_HOUR),
+    31: createHeavyProfile(66, 300, 230, HEAVY_USE_END_HOUR),
+    26: createHeavyProfile(88, 170, 380, HEAVY_USE_END_HOUR),
     17: createHeavyProfile(96, 330, 100),
     3: createHeavyProfile(61, 230, 190),
-    // A binge is followed by a light day.
+    // A day of heavy use is followed by a light day.
     32: createHeavyProfile(48, 150, 55),
     25: createHeavyProfile(52, 180, 60),
     0: {

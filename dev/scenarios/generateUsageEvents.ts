@@ -19,7 +19,7 @@ export interface DayProfile {
   longSessions?: { startHour: number; grade: Grade; minutes: number }[];
 }
 
-export interface UsageOptions {
+interface UsageOptions {
   seed: number;
   timeZone: TimeZone;
   firstDate: LocalDate;
@@ -113,7 +113,7 @@ export function generateUsageEvents(options: UsageOptions): AndroidEvent[] {
       if (unlockMs + UNLOCK_DURATION_MS + durationMs > endMs) continue;
       recorder.nowMs = unlockMs;
       recorder.unlockScreen();
-      recorder.useApp(packageId, durationMs, 1 + Math.round(durationMs * activitiesPerMs));
+      recorder.runApp(packageId, durationMs, 1 + Math.round(durationMs * activitiesPerMs));
       recorder.lockScreen();
     }
   });

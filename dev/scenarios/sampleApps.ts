@@ -1,4 +1,5 @@
 import { GRADES, type Grade } from '../../src/domain/apps/appGrade';
+import { CATEGORY_GAME, CATEGORY_UNDEFINED } from '../../src/domain/apps/grading';
 import { PACKAGE_PRESETS } from '../../src/domain/apps/packagePresets';
 import type { FakeApp } from '../fakes/FakeAppCatalog';
 
@@ -12,9 +13,6 @@ export const PackageId = {
   /** The app with a 40-character name. It is a game, so it is graded managed. */
   LONG_NAME: 'com.example.longname',
 } as const;
-
-const UNDEFINED_CATEGORY = -1;
-const GAME_CATEGORY = 0;
 
 // Package id, label, Korean label and icon colour. The generator favours the earlier rows.
 const POPULAR_APPS: [string, string, string, string][] = [
@@ -40,7 +38,7 @@ const POPULAR_APPS: [string, string, string, string][] = [
   ['com.example.cafefinder', 'Café Finder', '카페 찾기', '#8D6E63'],
 ];
 
-export const POPULAR_APP_COUNT = POPULAR_APPS.length;
+const POPULAR_APP_COUNT = POPULAR_APPS.length;
 
 function drawIcon(label: string, color: string): string {
   const svg =
@@ -53,7 +51,7 @@ function drawIcon(label: string, color: string): string {
 
 function createApp(packageId: string, label: string, koreanLabel: string, color: string): FakeApp {
   const iconUri = drawIcon(label, color);
-  return { packageId, label, koreanLabel, iconUri, category: UNDEFINED_CATEGORY };
+  return { packageId, label, koreanLabel, iconUri, category: CATEGORY_UNDEFINED };
 }
 
 export function createOwnApp(applicationId: string): FakeApp {
@@ -67,7 +65,7 @@ export const LONG_NAME_APP: FakeApp = {
     '환상의 왕국 건설 시뮬레이션: 드래곤과 함께 떠나는 끝없는 모험 이야기 2',
     '#7B1FA2',
   ),
-  category: GAME_CATEGORY,
+  category: CATEGORY_GAME,
 };
 
 /** Returns `appCount` apps: the popular ones, then numbered ones of which every fifth is a game. */
@@ -78,7 +76,7 @@ export function createSampleApps(appCount = POPULAR_APP_COUNT): FakeApp[] {
     const color = `hsl(${(appIndex * 47) % 360} 45% 42%)`;
     return {
       ...createApp(`com.example.app${appIndex}`, `Sample ${appIndex}`, `샘플 ${appIndex}`, color),
-      category: appIndex % 5 === 0 ? GAME_CATEGORY : UNDEFINED_CATEGORY,
+      category: appIndex % 5 === 0 ? CATEGORY_GAME : CATEGORY_UNDEFINED,
     };
   });
 }
@@ -87,7 +85,7 @@ export function createSampleApps(appCount = POPULAR_APP_COUNT): FakeApp[] {
 export function groupPackageIdsByGrade(apps: readonly FakeApp[]): Record<Grade, string[]> {
   const getPackageClass = (app: FakeApp): string =>
     PACKAGE_PRESETS.get(app.packageId)?.packageClass ??
-    (app.category === GAME_CATEGORY ? 'managed' : 'neutral');
+    (app.category === CATEGORY_GAME ? 'managed' : 'neutral');
   const entries = GRADES.map((grade) => [
     grade,
     apps.filter((app) => getPackageClass(app) === grade).map((app) => app.packageId),

@@ -1,5 +1,4 @@
-import type { DatabaseDriver } from '../../src/services/Database';
-import type { FakeServices } from '../fakes/createFakeServices';
+import type { FakeDevice } from '../fakes/createFakeServices';
 import type { FakeApp } from '../fakes/FakeAppCatalog';
 import { createFiveWeekProfiles, createProfile } from './dayProfiles';
 import type { DayProfile } from './generateUsageEvents';
@@ -24,7 +23,7 @@ export interface Scenario {
   /** What the user did just before opening Dorong. */
   lastSteps: Step[];
   /** Changes the device after its history has been processed. */
-  finish?(device: FakeServices<DatabaseDriver>): void | Promise<void>;
+  finish?(device: FakeDevice): void | Promise<void>;
 }
 
 const { YOUTUBE, TIKTOK, INSTAGRAM, CHROME, WHATSAPP, MAPS, LONG_NAME } = PackageId;

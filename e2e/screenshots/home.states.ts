@@ -23,7 +23,7 @@ defineScreenshots('home', {
     async arrange(app) {
       await app.turnScreenOff(75 * 24 * 60);
       await app.tapKeys('streak:celebration.dismiss');
-      await app.useApp(PackageId.TIKTOK, 130);
+      await app.runApp(PackageId.TIKTOK, 130);
     },
   },
   'disk-full': { arrange: failNextRefresh },

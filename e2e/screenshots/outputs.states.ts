@@ -30,7 +30,7 @@ defineScreenshots('outputs', {
   notices: {
     arrange: async (app) => {
       await closeApp(app);
-      await app.useApp(PackageId.TIKTOK, 120);
+      await app.runApp(PackageId.TIKTOK, 120);
     },
   },
   'fully-rested': { scenario: 'fully-rested', arrange: closeApp },

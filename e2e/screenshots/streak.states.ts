@@ -1,8 +1,7 @@
+import { MINUTES_PER_DAY } from '../../src/domain/calendar/duration';
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
 import { createQueryStates } from '../support/queryStates';
-
-const MINUTES_PER_DAY = 1440;
 
 const openStreak = (app: AppDriver) => app.tap(/-day streak|^Hatches in|일 연속|부화해요/);
 

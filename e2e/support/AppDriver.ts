@@ -12,7 +12,7 @@ const DEFAULT_DATE = '2026-03-19';
 const CONTROL_ROLES = ['button', 'link', 'radio', 'switch', 'tab', 'checkbox'] as const;
 
 /** Matches `text` anywhere in a string, also where the app put word joiners or no-break spaces. */
-export function matchText(text: string): RegExp {
+function matchText(text: string): RegExp {
   const characters = [...text].map((character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'));
   return new RegExp(characters.join('\\u2060?').replaceAll(' ', '\\s'));
 }
@@ -70,8 +70,8 @@ export class AppDriver {
     for (const key of keys) await this.tap(this.translate(key));
   }
 
-  useApp(packageId: string, minutes: number): Promise<void> {
-    return this.page.evaluate((use) => window.preview!.phone.useApp(use.packageId, use.minutes), {
+  runApp(packageId: string, minutes: number): Promise<void> {
+    return this.page.evaluate((use) => window.preview!.phone.runApp(use.packageId, use.minutes), {
       packageId,
       minutes,
     });

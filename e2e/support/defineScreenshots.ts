@@ -53,7 +53,7 @@ async function captureSettledPage(page: Page): Promise<Buffer> {
   return image;
 }
 
-async function growToContent(page: Page): Promise<void> {
+async function resizeToContent(page: Page): Promise<void> {
   await captureSettledPage(page);
   // A dialog or a sheet has to fit the real window.
   if (await page.getByRole('dialog').first().isVisible()) return;
@@ -82,7 +82,7 @@ export function defineScreenshots(screenName: string, states: Record<string, Scr
         await app.open({ ...options, language, textScale: settings.TEXT_SCALE });
         await arrange?.(app);
         await page.mouse.move(0, 0);
-        if (isFullHeight || settings.TEXT_SCALE) await growToContent(page);
+        if (isFullHeight || settings.TEXT_SCALE) await resizeToContent(page);
 
         for (const theme of settings.THEME ? [settings.THEME] : THEMES) {
           await page.emulateMedia({ colorScheme: theme });

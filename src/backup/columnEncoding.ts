@@ -12,7 +12,7 @@ export const encodedColumnSchema = z.union([
   z.object({ dictionary: z.array(z.unknown()), indexes: integerArraySchema }),
 ]);
 type EncodedColumn = z.infer<typeof encodedColumnSchema>;
-export type EncodedColumns = Record<string, EncodedColumn>;
+type EncodedColumns = Record<string, EncodedColumn>;
 
 function isInteger(value: unknown): value is number {
   return Number.isSafeInteger(value);

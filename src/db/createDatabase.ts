@@ -7,7 +7,7 @@ import type {
   SqlOperation,
 } from '../services/Database';
 import type { KeyStore } from '../services/KeyStore';
-import { StorageError } from '../services/StorageError';
+import { isStorageFailure, StorageError } from '../services/StorageError';
 import { generateSecret, loadSecret, saveSecret, type DatabaseSecret } from './databaseSecret';
 import { openConnection } from './openConnection';
 import { runTransaction } from './transaction';
@@ -65,7 +65,7 @@ export function createDatabase({ driver, keyStore, cryptography }: DatabaseDepen
         const mappedError = toStorageError(error);
         // After a page fails authentication, SQLCipher 4.7 reports "out of memory" for every
         // statement on that connection.
-        if (mappedError instanceof StorageError && mappedError.failure === 'corrupt') {
+        if (isStorageFailure(mappedError, 'corrupt')) {
           await closeConnection();
         }
         throw mappedError;

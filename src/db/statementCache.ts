@@ -9,7 +9,7 @@ export interface PreparedStatement {
   finalize(): Promise<void>;
 }
 
-export interface StatementCache {
+interface StatementCache {
   selectRows<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
   finalizeAll(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from '../domain/calendar/duration';
 import {
   addDays,
   getWeekdayIndex,
@@ -10,14 +11,13 @@ import {
 import type { Language } from '../domain/settings/settings';
 import { getTranslator } from './i18n';
 
-const MINUTES_PER_HOUR = 60;
 const MINUS_SIGN = '−';
 
 /**
  * In English: `short` "16 Jan", `weekdayShort` "Sat 16 Jan", `long` "16 January", `weekdayLong`
  * "Saturday 16 January", `full` "16 January 2027", `month` "January 2027".
  */
-export type DateStyle = 'short' | 'weekdayShort' | 'long' | 'weekdayLong' | 'full' | 'month';
+type DateStyle = 'short' | 'weekdayShort' | 'long' | 'weekdayLong' | 'full' | 'month';
 
 /** Returns "+9", "−14" or "0". */
 export function formatChange(change: number): string {

@@ -1,8 +1,8 @@
 const WORD_JOINER = '\u2060';
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 const EMPHASIS_TAG = /<\/?em>/;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isEmphasized: boolean;
 }

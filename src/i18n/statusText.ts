@@ -1,14 +1,13 @@
 import type { Band } from '../domain/balance/balanceIndex';
 import { RATES } from '../domain/balance/rates';
 import type { Reason } from '../domain/balance/reason';
-import { HOUR_MS, roundToMinutes } from '../domain/calendar/duration';
+import { MINUTES_PER_HOUR, roundToMinutes } from '../domain/calendar/duration';
 import type { Language } from '../domain/settings/settings';
 import type { Reading } from '../domain/status';
 import { formatChange, formatDuration, formatMinutes } from './formatters';
 import { getTranslator } from './i18n';
 import { stripEmphasis } from './markup';
 
-const HOUR_MINUTES = roundToMinutes(HOUR_MS);
 /** A shorter rest is not worth naming as the day's longest. */
 const MIN_NAMED_REST_MINUTES = roundToMinutes(RATES.rest.thresholdMs);
 
@@ -18,7 +17,7 @@ function selectSpanKey({
   minutes,
 }: Extract<Reason, { kind: 'use' | 'rest' }>): 'several' | 'single' | 'long' {
   if (!isContinuous) return 'several';
-  return minutes > HOUR_MINUTES ? 'long' : 'single';
+  return minutes > MINUTES_PER_HOUR ? 'long' : 'single';
 }
 
 export function formatBand(band: Band, language: Language): string {

@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
-import { useIsMotionReduced } from '../components/reducedMotion';
+import { useIsMotionReduced } from '../components/system/reducedMotion';
 import { AppGradesScreen } from '../screens/appGrades/AppGradesScreen';
 import { AppTrendScreen } from '../screens/appTrend/AppTrendScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
@@ -19,8 +19,8 @@ import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { GoalsSetupScreen } from '../screens/onboarding/GoalsSetupScreen';
 import { IntroScreen } from '../screens/onboarding/IntroScreen';
 import {
-  NotificationsScreen,
-  OverlayScreen,
+  NotificationPermissionScreen,
+  OverlayPermissionScreen,
   UsageAccessScreen,
 } from '../screens/onboarding/permissionScreens';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -30,8 +30,8 @@ import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { StreakScreen } from '../screens/streak/StreakScreen';
 import { WeeklyReportScreen } from '../screens/weeklyReport/WeeklyReportScreen';
 import { WeeklyReportsScreen } from '../screens/weeklyReports/WeeklyReportsScreen';
-import type { StatusState } from '../store/statusStore';
-import { useStatusStore } from '../store/useStatus';
+import type { StatusState } from '../store/status/statusStore';
+import { useStatusStore } from '../store/status/useStatus';
 import { useAppTheme } from '../theme/appTheme';
 import type { RootStackParamList } from './routes';
 import { useHomeLink } from './useHomeLink';
@@ -75,8 +75,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="OnboardingIntro" component={IntroScreen} />
             <Stack.Screen name="OnboardingUsageAccess" component={UsageAccessScreen} />
-            <Stack.Screen name="OnboardingNotifications" component={NotificationsScreen} />
-            <Stack.Screen name="OnboardingOverlay" component={OverlayScreen} />
+            <Stack.Screen name="OnboardingNotifications" component={NotificationPermissionScreen} />
+            <Stack.Screen name="OnboardingOverlay" component={OverlayPermissionScreen} />
             <Stack.Screen name="OnboardingGoals" component={GoalsSetupScreen} />
           </Stack.Group>
         )}

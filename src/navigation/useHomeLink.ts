@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { HOME_LINK } from '../domain/outputs/homeLink';
 import type { RootStackParamList } from './routes';
 
-/** Pops to Home when the widget or the notification opens the running app. A cold start is there already. */
+/** Pops to Home when the widget opens the running app. A cold start is there already. */
 export function useHomeLink(navigationRef: NavigationContainerRef<RootStackParamList>): void {
   useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) => {

@@ -15,6 +15,7 @@ import {
   floorToMinute,
   HOUR_MS,
   MINUTE_MS,
+  MINUTES_PER_HOUR,
   roundToMinutes,
 } from '../domain/calendar/duration';
 import type { Goals } from '../domain/goals/goals';
@@ -69,8 +70,7 @@ async function loadReading(sql: SqlConnection, tracking: Tracking, goals: Goals)
       ...labeledSpans,
     }),
     recovery: estimateRecovery(balanceIndex, goals.floor, restedMs),
-    buildingHours:
-      dataMinutes < WINDOW_MINUTES ? Math.floor((dataMinutes * MINUTE_MS) / HOUR_MS) : null,
+    buildingHours: dataMinutes < WINDOW_MINUTES ? Math.floor(dataMinutes / MINUTES_PER_HOUR) : null,
     today: totals ?? createEmptyTotals(openDay, balanceIndex),
     runningSpan,
   };

@@ -15,3 +15,7 @@ export class StorageError extends Error {
     this.failure = failure;
   }
 }
+
+export function isStorageFailure(error: unknown, failure: StorageFailure): boolean {
+  return error instanceof StorageError && error.failure === failure;
+}

@@ -5,11 +5,11 @@ export interface WidgetSize {
   heightDp: number;
 }
 
-export interface PlacedWidget extends WidgetSize {
+export interface WidgetInstance extends WidgetSize {
   widgetId: number;
 }
 
 export interface WidgetHost {
-  listWidgets(): Promise<PlacedWidget[]>;
+  listWidgets(): Promise<WidgetInstance[]>;
   drawWidget(widgetId: number, representation: WidgetRepresentation): Promise<void>;
 }

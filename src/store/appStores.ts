@@ -4,10 +4,10 @@ import { shallow } from 'zustand/shallow';
 import type { Flags } from '../services/FlagCache';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { createPermissionsStore, type PermissionsState } from './permissionsStore';
-import { createSettingsStore, type SettingsState } from './settingsStore';
-import { startMinuteRefresh } from './startMinuteRefresh';
-import { createStatusStore, type StatusState } from './statusStore';
+import { createPermissionsStore, type PermissionsState } from './permissions/permissionsStore';
+import { createSettingsStore, type SettingsState } from './settings/settingsStore';
+import { startMinuteRefresh } from './status/startMinuteRefresh';
+import { createStatusStore, type StatusState } from './status/statusStore';
 import { watchDatabase } from './watchDatabase';
 
 export interface AppStores {
@@ -44,9 +44,9 @@ function selectFlags({ theme, language, onboarded }: Flags): Flags {
 /** Shows what is stored first, and only then processes new usage. */
 export async function reloadAppStores({ permissionsStore, statusStore }: AppStores): Promise<void> {
   // The first screen needs the permissions, but a failed check must not hold it back.
-  await permissionsStore.getState().check().catch(console.warn);
-  await statusStore.getState().load();
-  await statusStore.getState().refresh();
+  await permissionsStore.getState().checkPermissions().catch(console.warn);
+  await statusStore.getState().reloadStatus();
+  await statusStore.getState().refreshStatus();
 }
 
 /** Keeps `stores` current: at start, on return to the foreground, and each minute while there. */
@@ -54,7 +54,7 @@ export function startAppStores(services: Services, stores: AppStores): Unsubscri
   const { appLifecycle, flagCache } = services;
   const { settingsStore, statusStore } = stores;
   const { applySettings } = settingsStore.getState();
-  const { load } = statusStore.getState();
+  const { reloadStatus } = statusStore.getState();
 
   const subscriptions = [
     statusStore.subscribe(({ status }, previous) => {
@@ -67,7 +67,7 @@ export function startAppStores(services: Services, stores: AppStores): Unsubscri
         console.warn,
       );
     }),
-    watchDatabase(services, load),
+    watchDatabase(services, reloadStatus),
     appLifecycle.onForegroundChange((isForeground) => {
       if (isForeground) void reloadAppStores(stores);
     }),

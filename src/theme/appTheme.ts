@@ -3,7 +3,7 @@ import type { Language } from '../domain/settings/settings';
 import { PALETTES, SCRIM, type ColorScheme, type Palette } from './colors';
 import { TYPE_SCALES, type TypeScale } from './typography';
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   colors: MD3Theme['colors'] & Palette;
   typeScale: TypeScale;
 }

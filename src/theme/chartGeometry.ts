@@ -42,7 +42,7 @@ function formatPoint(x: number, y: number): string {
 }
 
 /** Returns the SVG path through `points`, broken at each null. */
-export function describePolyline(points: readonly ({ x: number; y: number } | null)[]): string {
+export function buildPolylinePath(points: readonly ({ x: number; y: number } | null)[]): string {
   return points
     .map((point, pointIndex) =>
       point ? `${points[pointIndex - 1] ? 'L' : 'M'}${formatPoint(point.x, point.y)}` : '',
@@ -70,7 +70,7 @@ function listVertices(run: readonly LineSample[], scaleX: Scale, scaleY: Scale):
 }
 
 /** Returns the SVG path of the index over time, broken at each gap. `scaleX` takes epoch ms. */
-export function describeIndexLine(
+export function buildIndexLinePath(
   samples: readonly LineSample[],
   scaleX: Scale,
   scaleY: Scale,
@@ -81,7 +81,7 @@ export function describeIndexLine(
 }
 
 /** Returns the SVG path of the area between the index line and the value 1. */
-export function describeIndexArea(
+export function buildIndexAreaPath(
   samples: readonly LineSample[],
   scaleX: Scale,
   scaleY: Scale,
@@ -98,7 +98,7 @@ export function describeIndexArea(
 }
 
 /** Returns the SVG path of a bar that stands on `bottomY` and has a rounded top. */
-export function describeBar(bar: Box, maxRadius: number): string {
+export function buildBarPath(bar: Box, maxRadius: number): string {
   const { x, width, topY, bottomY } = bar;
   const radius = Math.min(maxRadius, width / 2, bottomY - topY);
   const arc = `A${formatPoint(radius, radius)} 0 0 1 `;
@@ -110,7 +110,7 @@ export function describeBar(bar: Box, maxRadius: number): string {
 }
 
 /** Returns the SVG path of 45° lines that fill `box`. Boxes at one height share their lines. */
-export function describeHatch(box: Box, spacing: number): string {
+export function buildHatchPath(box: Box, spacing: number): string {
   const { x, width, topY, bottomY } = box;
   const lines: string[] = [];
   // Each line holds the points whose coordinates add up to `sum`.

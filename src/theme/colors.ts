@@ -1,4 +1,3 @@
-import type { Grade } from '../domain/apps/appGrade';
 import type { Band } from '../domain/balance/balanceIndex';
 
 export type ColorScheme = 'light' | 'dark';
@@ -92,22 +91,7 @@ export const GRADE_TOKENS = {
 } as const;
 
 /** `fill` is for graphics only: it reaches a contrast of 3:1, and `text` 4.5:1. */
-export function getBandColors(
-  palette: Palette,
-  band: Band,
-): { text: HexColor; fill: HexColor; container: HexColor } {
+export function getBandColors(palette: Palette, band: Band): { text: HexColor; fill: HexColor } {
   const token = BAND_TOKENS[band];
-  return {
-    text: palette[token],
-    fill: palette[`${token}Fill`],
-    container: palette[`${token}Container`],
-  };
-}
-
-export function getGradeColors(
-  palette: Palette,
-  grade: Grade,
-): { text: HexColor; container: HexColor } {
-  const token = GRADE_TOKENS[grade];
-  return { text: palette[token], container: palette[`${token}Container`] };
+  return { text: palette[token], fill: palette[`${token}Fill`] };
 }

@@ -25,7 +25,7 @@ export function getRingPoint(balanceIndex: number, radius: number): { x: number;
 }
 
 /** Returns the SVG path from the lowest index to `balanceIndex`; the track ends at the highest. */
-export function describeRingArc(balanceIndex: number, radius: number): string {
+export function buildRingArcPath(balanceIndex: number, radius: number): string {
   'worklet';
   const endIndex = Math.max(balanceIndex, MIN_ARC_INDEX);
   const start = getRingPoint(MIN_BALANCE_INDEX, radius);

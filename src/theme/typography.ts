@@ -10,7 +10,7 @@ export const FONT_FAMILIES = {
   icons: 'DorongIcons',
 } as const;
 
-export interface TypeStyle {
+interface TypeStyle {
   /** Undefined selects the system font. */
   fontFamily?: string;
   fontWeight?: '500';

@@ -4,9 +4,9 @@ import type { Language } from '../domain/settings/settings';
 import { getTranslator } from '../i18n/i18n';
 import type { HexColor, Palette } from '../theme/colors';
 import { FONT_FAMILIES } from '../theme/typography';
-import { Drawing } from './Drawing';
 import { TextLine } from './TextLine';
 import type { WidgetDetails } from './widgetContent';
+import { WidgetSvg } from './WidgetSvg';
 
 const ROW_HEIGHT = 20;
 const BAR_AREA_HEIGHT = 16;
@@ -87,7 +87,7 @@ export function WidgetManagedTime(props: WidgetManagedTimeProps): ReactElement {
           color={palette.onSurfaceVariant}
         />
       </FlexWidget>
-      <Drawing width={width} height={BAR_AREA_HEIGHT} shapes={drawProgress(props)} />
+      <WidgetSvg width={width} height={BAR_AREA_HEIGHT} shapes={drawProgress(props)} />
     </FlexWidget>
   );
 }

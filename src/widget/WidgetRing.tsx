@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { FlexWidget, OverlapWidget } from 'react-native-android-widget';
 import { getBand, MAX_BALANCE_INDEX } from '../domain/balance/balanceIndex';
 import { getBandColors, type HexColor, type Palette } from '../theme/colors';
-import { describeRingArc, getRingPoint } from '../theme/ringGeometry';
+import { buildRingArcPath, getRingPoint } from '../theme/ringGeometry';
 import { FONT_FAMILIES } from '../theme/typography';
-import { Drawing } from './Drawing';
 import { TextLine } from './TextLine';
 import type { WidgetContent } from './widgetContent';
+import { WidgetSvg } from './WidgetSvg';
 
 /** The ring is open at the bottom, so it is less tall than wide. */
 export const RING_HEIGHT_RATIO = 0.86;
@@ -39,7 +39,7 @@ function drawValue(value: WidgetRingProps['value'], palette: Palette): string {
   if (typeof value !== 'number') return drawStroke(SYMBOL_PATHS[value], palette.outline, 7);
   const { x, y } = getRingPoint(value, RADIUS);
   return (
-    drawStroke(describeRingArc(value, RADIUS), getBandColors(palette, getBand(value)).fill) +
+    drawStroke(buildRingArcPath(value, RADIUS), getBandColors(palette, getBand(value)).fill) +
     `<circle cx="${x}" cy="${y}" r="${KNOB_RADIUS}" fill="${palette.surface}"/>`
   );
 }
@@ -48,13 +48,13 @@ export function WidgetRing({ value, width, palette }: WidgetRingProps): ReactEle
   const height = Math.round(width * RING_HEIGHT_RATIO);
   const shapes = [
     `<g transform="scale(${width / 100}) translate(50 50)">`,
-    drawStroke(describeRingArc(MAX_BALANCE_INDEX, RADIUS), palette.track),
+    drawStroke(buildRingArcPath(MAX_BALANCE_INDEX, RADIUS), palette.track),
     drawValue(value, palette),
     '</g>',
   ];
   return (
     <OverlapWidget style={{ width, height }}>
-      <Drawing width={width} height={height} shapes={shapes} />
+      <WidgetSvg width={width} height={height} shapes={shapes} />
       {typeof value === 'number' && (
         <FlexWidget style={{ width, paddingTop: width * TEXT_TOP_RATIO, alignItems: 'center' }}>
           <TextLine

@@ -1,4 +1,4 @@
-import { stripEmphasis } from '../i18n/markup';
+import { NO_BREAK_SPACE, stripEmphasis } from '../i18n/markup';
 import type { WidgetSize } from '../services/WidgetHost';
 import { estimateTextWidthEm } from './fontMetrics';
 
@@ -6,9 +6,8 @@ export const LINE_HEIGHT_EM = 1.2;
 const MIN_FONT_SIZE = 12;
 const BALANCING_STEP_EM = 0.5;
 const SPACE_WIDTH_EM = estimateTextWidthEm(' ');
-const NO_BREAK_SPACE = '\u00A0';
 
-export interface FittedSentence {
+interface FittedSentence {
   fontSize: number;
   /** Each line holds whole `<em>` elements. */
   lines: string[];

@@ -3,11 +3,11 @@ import { act, render, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { getDrawing } from '../../../src/components/mascot/drawings/getDrawing';
 import { Mascot } from '../../../src/components/mascot/Mascot';
-import { useIsMotionReduced } from '../../../src/components/reducedMotion';
+import { useIsMotionReduced } from '../../../src/components/system/reducedMotion';
 import { STAGES } from '../../../src/domain/streak/stage';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock('../../../src/components/reducedMotion');
+jest.mock('../../../src/components/system/reducedMotion');
 
 const BANDS = ['low', 'mid', 'high'] as const;
 const HALF_TAIL_PERIOD_MS = 1600;

@@ -1,5 +1,9 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { getDateStartMs, getWeekStart } from '../../../src/domain/calendar/localDate';
+import {
+  getDateStartMs,
+  getMonthStart,
+  getWeekStart,
+} from '../../../src/domain/calendar/localDate';
 
 it.each([
   ['an ordinary midnight', 'Asia/Seoul', '2027-01-04', '2027-01-03T15:00:00Z'],
@@ -13,4 +17,14 @@ it.each([
 
 it('puts Sunday in the week of the Monday before it', () => {
   expect(getWeekStart('2027-01-03')).toBe('2026-12-28');
+});
+
+describe('getMonthStart', () => {
+  it('moves back across a year', () => {
+    expect(getMonthStart('2027-01-31', -1)).toBe('2026-12-01');
+  });
+
+  it('does not skip a shorter month', () => {
+    expect(getMonthStart('2027-01-31', 1)).toBe('2027-02-01');
+  });
 });

@@ -7,7 +7,7 @@ import {
   listTimeTicks,
   type Activity,
 } from '../../../src/domain/statistics/indexTimeline';
-import { loadIndexDetail } from '../../../src/store/indexDetail';
+import { loadIndexDetail } from '../../../src/store/queries/indexDetail';
 import {
   createTestPhone,
   ESSENTIAL_APP,

@@ -1,19 +1,9 @@
-import { buildCalendarWeeks, getMonthStart } from '../../../src/domain/streak/streakCalendar';
+import { buildCalendarWeeks } from '../../../src/domain/streak/streakCalendar';
 
 const RANGE = { firstDate: '2027-01-10', today: '2027-01-13' };
 
 const listDayNumbers = (week) => week.map((day) => day && Number(day.date.slice(-2)));
 const findMark = (weeks, date) => weeks.flat().find((day) => day?.date === date).mark;
-
-describe('getMonthStart', () => {
-  it('moves back across a year', () => {
-    expect(getMonthStart('2027-01-31', -1)).toBe('2026-12-01');
-  });
-
-  it('does not skip a shorter month', () => {
-    expect(getMonthStart('2027-01-31', 1)).toBe('2027-02-01');
-  });
-});
 
 describe('buildCalendarWeeks', () => {
   it('starts each week on Monday', () => {

@@ -1,5 +1,6 @@
 import { selectEntities } from '../../../src/db/table';
 import { TABLES } from '../../../src/db/tables';
+import { MINUTES_PER_DAY } from '../../../src/domain/calendar/duration';
 import { DEFAULT_GOALS } from '../../../src/domain/goals/goals';
 import { processUsage } from '../../../src/processing/processUsage';
 import { saveGoals } from '../../../src/processing/userChanges';
@@ -12,14 +13,12 @@ import {
   type TestPhone,
 } from '../../support/createTestPhone';
 
-const DAY_MINUTES = 24 * 60;
-
 /** Scripts 24 hours with one session, which starts after eight hours of rest. */
 function simulateDay(phone: TestPhone, minutes: number, packageId = MANAGED_APP) {
   phone.rest(480);
   phone.unlock();
   phone.runApp(packageId, minutes);
-  phone.rest(DAY_MINUTES - 480 - minutes);
+  phone.rest(MINUTES_PER_DAY - 480 - minutes);
 }
 
 const listStatuses = async (phone: TestPhone) => (await phone.listDays()).map((day) => day.status);
@@ -46,7 +45,7 @@ describe('day close', () => {
 
   it('reports rising progress during a catch-up', async () => {
     const phone = await createRestingPhone();
-    phone.advanceMinutes(4 * DAY_MINUTES);
+    phone.advanceMinutes(4 * MINUTES_PER_DAY);
     const onProgress = jest.fn();
     await processUsage(phone.services, { onProgress });
 
@@ -147,7 +146,7 @@ describe('weekly reports', () => {
 
   it('skips a week that ended before onboarding', async () => {
     const phone = await createTestPhone();
-    phone.rest(8 * DAY_MINUTES);
+    phone.rest(8 * MINUTES_PER_DAY);
     await phone.onboard();
 
     expect(await listReports(phone)).toEqual([]);
@@ -176,7 +175,7 @@ describe('retention', () => {
     await phone.process();
 
     expect(await phone.listSessions()).toHaveLength(35);
-    expect(await phone.listSamples()).toHaveLength(35 * DAY_MINUTES);
+    expect(await phone.listSamples()).toHaveLength(35 * MINUTES_PER_DAY);
     expect(await phone.listDays()).toHaveLength(40);
   });
 });

@@ -1,3 +1,4 @@
+import { LARGE_WIDGET, SMALL_WIDGET } from '../../../dev/fakes/FakeWidgetHost';
 import { runWidgetTask } from '../../../dev/outputs/runAndroidTasks';
 import { createDatabase } from '../../../src/db/createDatabase';
 import { publishStatus } from '../../../src/processing/outputs/publishStatus';
@@ -5,7 +6,7 @@ import { refreshUsage } from '../../../src/processing/refreshUsage';
 import { handleBackgroundTask } from '../../../src/processing/taskHandlers';
 import { createOutputPhone } from '../../support/createOutputPhone';
 import { createTestPhone, MANAGED_APP } from '../../support/createTestPhone';
-import { LARGE_WIDGET, readWidget, SMALL_WIDGET } from '../../support/readWidget';
+import { readWidget } from '../../support/readWidget';
 
 const FAILURE = new Error('Native call failed.');
 

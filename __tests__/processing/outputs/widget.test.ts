@@ -1,3 +1,4 @@
+import { LARGE_WIDGET, MEDIUM_WIDGET, SMALL_WIDGET } from '../../../dev/fakes/FakeWidgetHost';
 import { runWidgetTask } from '../../../dev/outputs/runAndroidTasks';
 import { loadSparkline } from '../../../src/db/repositories/sampleRepository';
 import { EventType } from '../../../src/domain/usage/androidEvent';
@@ -5,7 +6,7 @@ import { updateSettings } from '../../../src/processing/userChanges';
 import { PALETTES } from '../../../src/theme/colors';
 import { createOutputPhone } from '../../support/createOutputPhone';
 import { createTestPhone, ESSENTIAL_APP, MANAGED_APP } from '../../support/createTestPhone';
-import { LARGE_WIDGET, MEDIUM_WIDGET, readWidget, SMALL_WIDGET } from '../../support/readWidget';
+import { readWidget } from '../../support/readWidget';
 
 async function createPhoneWithWidget(widget = MEDIUM_WIDGET, goals = {}, appLabel = 'TikTok') {
   const phone = await createOutputPhone(goals);

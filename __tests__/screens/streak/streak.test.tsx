@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { saveAppState } from '../../../src/db/repositories/appStateRepository';
+import { MINUTES_PER_DAY } from '../../../src/domain/calendar/duration';
 import { DEFAULT_GOALS } from '../../../src/domain/goals/goals';
 import { saveGoals, updateSettings } from '../../../src/processing/userChanges';
 import { createTestPhone, MANAGED_APP } from '../../support/createTestPhone';
-import { flushApp, runInBackground, pressButton, renderApp } from '../../support/renderApp';
-
-const MINUTES_PER_DAY = 1440;
+import { flushApp, pressButton, renderApp, runInBackground } from '../../support/renderApp';
 
 /** 29 January precedes onboarding; 30 and 31 January and 2 February are met; 1 February is missed. */
 async function createHatchlingPhone() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
-import { Tile } from '../Tile';
+import { Tile } from '../layout/Tile';
 import { isMissingBar, type BarChartModel } from './barChartModel';
 import { BAR_BASELINE_Y, BAR_PLOT_HEIGHT, BarPlot } from './BarPlot';
 import { BarReadout } from './BarReadout';

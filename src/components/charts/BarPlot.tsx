@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { useAppTheme } from '../../theme/appTheme';
-import { createLinearScale, describeBar, describePolyline } from '../../theme/chartGeometry';
+import { buildBarPath, buildPolylinePath, createLinearScale } from '../../theme/chartGeometry';
 import { isMissingBar, type BarChartModel } from './barChartModel';
 import { DashedPath, Hatch, PlotText, ReferenceLine, ValueAxis } from './ChartAxes';
 import { LABEL_ROW_HEIGHT, VALUE_AXIS_WIDTH } from './plotLayout';
@@ -41,7 +41,7 @@ export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps)
     }
     return { x: (barIndex + 0.5) * columnWidth, anchor: 'middle' };
   };
-  const averagePath = describePolyline(
+  const averagePath = buildPolylinePath(
     bars.map(({ average }, barIndex) =>
       typeof average === 'number'
         ? { x: (barIndex + 0.5) * columnWidth, y: scaleY(average) }
@@ -70,10 +70,13 @@ export const BarPlot = memo(function BarPlot({ model, plotWidth }: BarPlotProps)
         const box = { x, width: barWidth, topY, bottomY: BAR_BASELINE_Y };
         return (
           <G key={barIndex}>
-            {value ? <Path d={describeBar(box, MAX_BAR_RADIUS)} fill={colors[color]} /> : null}
+            {value ? <Path d={buildBarPath(box, MAX_BAR_RADIUS)} fill={colors[color]} /> : null}
             {isBlank && (
               <Path
-                d={describeBar({ ...box, topY: BAR_BASELINE_Y - BLANK_BAR_HEIGHT }, MAX_BAR_RADIUS)}
+                d={buildBarPath(
+                  { ...box, topY: BAR_BASELINE_Y - BLANK_BAR_HEIGHT },
+                  MAX_BAR_RADIUS,
+                )}
                 fill={colors.track}
               />
             )}

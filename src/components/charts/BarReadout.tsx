@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/layout';
-import { AppText } from '../AppText';
-import { useIsLargeText } from '../useIsLargeText';
+import { useIsLargeText } from '../layout/useIsLargeText';
+import { AppText } from '../text/AppText';
 
 /** The longest name still fits one line of a 360 dp screen. */
 const MAX_NAME_FONT_SCALE = 1.3;

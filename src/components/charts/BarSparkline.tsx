@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useAppTheme } from '../../theme/appTheme';
-import { createLinearScale, describeBar } from '../../theme/chartGeometry';
+import { buildBarPath, createLinearScale } from '../../theme/chartGeometry';
 import type { ColorToken } from '../../theme/colors';
 
 const COLUMN_WIDTH = 2.6;
@@ -23,7 +23,7 @@ export function BarSparkline({ values, color }: BarSparklineProps): ReactElement
   const paths = values.map((value, barIndex) => {
     if (value === null) return '';
     const x = barIndex * COLUMN_WIDTH;
-    return describeBar({ x, width: BAR_WIDTH, topY: scaleY(value), bottomY: HEIGHT }, 1);
+    return buildBarPath({ x, width: BAR_WIDTH, topY: scaleY(value), bottomY: HEIGHT }, 1);
   });
   return (
     <Svg width={values.length * COLUMN_WIDTH} height={HEIGHT}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Line, Path, Text } from 'react-native-svg';
 import { useAppTheme } from '../../theme/appTheme';
-import { describeHatch, type Box, type Scale } from '../../theme/chartGeometry';
+import { buildHatchPath, type Box, type Scale } from '../../theme/chartGeometry';
 import { VALUE_AXIS_WIDTH } from './plotLayout';
 
 /** Android's name for the system font, which also covers Hangul. */
@@ -79,6 +79,6 @@ export function ReferenceLine({ y, width }: { y: number; width: number }): React
 /** Marks `boxes` as having no data. */
 export function Hatch({ boxes }: { boxes: readonly Box[] }): ReactElement | null {
   const { colors } = useAppTheme();
-  const path = boxes.map((box) => describeHatch(box, HATCH_SPACING)).join('');
+  const path = boxes.map((box) => buildHatchPath(box, HATCH_SPACING)).join('');
   return path ? <Path d={path} stroke={colors.outline} strokeWidth={0.8} fill="none" /> : null;
 }

@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { useAppTheme } from '../../theme/appTheme';
 import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
-import { AppText } from '../AppText';
+import { AppText } from '../text/AppText';
 import { Hatch, ReferenceLine } from './ChartAxes';
 
 const SWATCH_SIZE = 14;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
-import { Tile } from '../Tile';
+import { Tile } from '../layout/Tile';
+import { AppText } from '../text/AppText';
 import type { BarChartModel } from './barChartModel';
 import { BAR_PLOT_HEIGHT, BarPlot } from './BarPlot';
 import { VALUE_AXIS_WIDTH } from './plotLayout';

@@ -1,5 +1,5 @@
+import { DAYS_PER_WEEK } from '../../domain/calendar/duration';
 import type { LocalDate } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK } from '../../domain/reports/weeklyReport';
 import type { Language } from '../../domain/settings/settings';
 import { formatDate } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GOAL_RANGES } from '../../domain/goals/goals';
 import { SPACING } from '../../theme/layout';
-import { AppText } from '../AppText';
-import { ErrorLine } from '../NoteLine';
+import { ErrorLine } from '../feedback/ErrorLine';
+import { AppText } from '../text/AppText';
 import { Slider } from './Slider';
 import { Stepper } from './Stepper';
 import type { GoalsControl } from './useGoalsForm';
 
-/** At a font scale of 1. A control that leaves the texts less room moves below them. */
+/** At a font scale of 1. A control that leaves the texts less space moves below them. */
 const MIN_TEXTS_WIDTH = 120;
 
 interface FieldRowProps {

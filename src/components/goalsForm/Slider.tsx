@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampToRange, type GoalRange } from '../../domain/goals/goals';
 import { useAppTheme } from '../../theme/appTheme';
 import { MIN_HEIGHTS, RADII } from '../../theme/layout';
-import { AppText } from '../AppText';
+import { AppText } from '../text/AppText';
 
 /** Includes the border that separates the thumb from the track. */
 const THUMB_SIZE = 32;

@@ -5,8 +5,8 @@ import { stepWithinRange, type GoalRange } from '../../domain/goals/goals';
 import { useAppTheme } from '../../theme/appTheme';
 import { MIN_HEIGHTS, RADII } from '../../theme/layout';
 import { FONT_FAMILIES } from '../../theme/typography';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../icons/Icon';
 
 const REPEAT_INTERVAL_MS = 70;
 const INPUT_WIDTH = 48;
@@ -46,7 +46,7 @@ export function Stepper({ label, range, value, hasError, onChange }: StepperProp
     return () => clearTimeout(timer);
   }, [heldDirection, onChange, range, value]);
 
-  function step(direction: Direction): void {
+  function stepValue(direction: Direction): void {
     setTypedText(null);
     onChange(stepWithinRange(value, direction, range));
   }
@@ -56,9 +56,9 @@ export function Stepper({ label, range, value, hasError, onChange }: StepperProp
     return (
       <Touchable
         aria-label={t(direction === 1 ? 'increase' : 'decrease', { label })}
-        onPress={() => step(direction)}
+        onPress={() => stepValue(direction)}
         onLongPress={() => {
-          step(direction);
+          stepValue(direction);
           setHeldDirection(direction);
         }}
         onPressOut={() => setHeldDirection(null)}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { goalValuesSchema, type GoalValues } from '../../domain/goals/goals';
-import { useStatus } from '../../store/useStatus';
+import { useStatus } from '../../store/status/useStatus';
 
 export type GoalsControl = Control<GoalValues>;
 

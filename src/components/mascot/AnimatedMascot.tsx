@@ -13,7 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Band } from '../../domain/balance/balanceIndex';
 import type { Stage } from '../../domain/streak/stage';
-import { useIsMotionReduced } from '../reducedMotion';
+import { useIsMotionReduced } from '../system/reducedMotion';
 import { getDrawing } from './drawings/getDrawing';
 import { MovingLayer } from './MovingLayer';
 import { ShapeCanvas } from './ShapeCanvas';
@@ -49,7 +49,7 @@ export function AnimatedMascot({ stage, band, size }: AnimatedMascotProps): Reac
 
   return (
     <LayoutAnimationConfig skipEntering skipExiting>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.grounded, scaleStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.bottomOrigin, scaleStyle]}>
         <Animated.View
           key={stage === 'egg' ? stage : `${stage}-${band}`}
           entering={FadeIn.duration(CROSS_FADE_MS)}
@@ -79,5 +79,5 @@ export function AnimatedMascot({ stage, band, size }: AnimatedMascotProps): Reac
 }
 
 const styles = StyleSheet.create({
-  grounded: { transformOrigin: 'bottom' },
+  bottomOrigin: { transformOrigin: 'bottom' },
 });

@@ -6,7 +6,7 @@ import { selectEntities } from '../table';
 import { TABLES } from '../tables';
 import { buildSessionOverlap, buildSessionOverlapMs } from './sessionOverlap';
 
-export type AppTotal = Omit<AppDaySummary, 'date'>;
+type AppTotal = Omit<AppDaySummary, 'date'>;
 
 /** Replaces the per-app totals of `date` with those of the sessions in `range`. */
 export async function rebuildAppDaySummaries(

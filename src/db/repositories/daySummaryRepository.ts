@@ -36,7 +36,7 @@ export function listClosedDays(sql: SqlConnection, firstDate: LocalDate): Promis
   ]);
 }
 
-export interface TodayProgress {
+interface TodayProgress {
   /** Null before the day's first completed minute. */
   totals: TodayTotals | null;
   /** The minutes with data in the newest 30 summaries. */

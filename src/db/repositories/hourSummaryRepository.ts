@@ -42,7 +42,7 @@ export function saveHourSummaries(
   return sql.execute(INSERT_HOURS, [date, JSON.stringify(hourRanges)]);
 }
 
-export interface DayTotals extends Omit<HourSummary, 'date' | 'startMs' | 'hour' | 'minIndex'> {
+interface DayTotals extends Omit<HourSummary, 'date' | 'startMs' | 'hour' | 'minIndex'> {
   minIndex: number;
   startIndex: number | null;
 }

@@ -32,7 +32,7 @@ export async function replaceSessions(
   await saveEntities(sql, TABLES.sessions, sessions);
 }
 
-export interface LabeledSpans {
+interface LabeledSpans {
   /** The sessions and screen-off spans that overlap the range, uncut and in time order. */
   spans: ActivitySpan[];
   labelsByPackageId: ReadonlyMap<string, string>;

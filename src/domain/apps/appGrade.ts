@@ -26,7 +26,7 @@ export interface InstalledApp {
 /** `system` marks a launcher or system surface, whose time is not recorded. */
 export type PackageClass = Grade | 'system';
 
-export interface PackagePreset {
+interface PackagePreset {
   label: string;
   packageClass: PackageClass;
 }

@@ -6,7 +6,7 @@ import {
   type PackagePresets,
 } from './appGrade';
 
-const CATEGORY_GAME = 0;
+export const CATEGORY_GAME = 0;
 const CATEGORY_VIDEO = 2;
 export const CATEGORY_UNDEFINED = -1;
 

@@ -1,7 +1,12 @@
+export const MINUTES_PER_HOUR = 60;
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+export const DAYS_PER_WEEK = 7;
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export const HOUR_MS = MINUTES_PER_HOUR * MINUTE_MS;
+export const DAY_MS = HOURS_PER_DAY * HOUR_MS;
 
 /** The half-open range `[startMs, endMs)` of epoch milliseconds. */
 export interface TimeRange {

@@ -77,3 +77,8 @@ export function getWeekEnd(date: LocalDate): LocalDate {
 export function getWeekdayIndex(date: LocalDate): number {
   return toUtcMidnight(date).isoWeekday() - 1;
 }
+
+/** Returns the first date of the month that is `monthOffset` months from the one holding `date`. */
+export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
+  return toUtcMidnight(date).startOf('month').add(monthOffset, 'months').format(DATE_FORMAT);
+}

@@ -2,7 +2,7 @@ import type { DaySummary } from '../calendar/daySummary';
 import { GOAL_NAMES, type GoalName, type GoalValues } from './goals';
 
 export type GoalLimits = Pick<GoalValues, GoalName>;
-export type GoalResults = Pick<DaySummary, 'minIndex' | 'managedMin' | 'unlocks'>;
+type GoalResults = Pick<DaySummary, 'minIndex' | 'managedMin' | 'unlocks'>;
 
 /** Compares the rounded figures that the user sees. A result equal to its limit keeps the goal. */
 export function listBrokenGoals(results: GoalResults, limits: GoalLimits): GoalName[] {

@@ -9,14 +9,14 @@ const MAX_LATENESS_MS = MINUTE_MS;
 /** An older run no longer tells which app is in the foreground. */
 const MAX_STATUS_AGE_MS = 5 * SECOND_MS;
 
-export interface GlowConditions {
+interface GlowConditions {
   sessionStartMs: number;
   thresholdMin: number;
   lastGlow: AppState['lastGlow'];
   nowMs: number;
 }
 
-export interface GlowPlan {
+interface GlowPlan {
   isDue: boolean;
   /** When the next glow is due if the session continues. */
   nextDueAtMs: number;

@@ -3,7 +3,7 @@ import { isFloorCarriedOver, listBrokenGoals } from '../goals/brokenGoals';
 import type { GoalNotice } from '../goals/goals';
 import type { Status } from '../status';
 
-/** Returns the limits passed on `currentDate` that deserve a notice, whether posted or not. */
+/** Returns the limits passed on `currentDate` that require a notice, whether posted or not. */
 export function listGoalNotices({ goals, reading }: Status, currentDate: LocalDate): GoalNotice[] {
   if (!reading || reading.today.date < currentDate) return [];
   const { today } = reading;

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { averageIndexSchema, balanceIndexSchema } from '../balance/balanceIndex';
-import type { DaySummary } from '../calendar/daySummary';
+import { DAYS_PER_WEEK } from '../calendar/duration';
 import { localDateSchema } from '../calendar/localDate';
 import { countSchema, packageIdSchema } from '../fieldSchemas';
 
-export const DAYS_PER_WEEK = 7;
 export const TOP_APP_COUNT = 3;
 
-const weekTotalsSchema = z.object({
+export const weeklyReportSchema = z.object({
   /** The number of days that have data. */
   dayCount: z.int().min(1).max(DAYS_PER_WEEK),
   /** The mean of the week's samples. */
@@ -17,10 +16,7 @@ const weekTotalsSchema = z.object({
   managedMin: countSchema,
   unlocks: countSchema,
   daysMet: countSchema.max(DAYS_PER_WEEK),
-});
-export type WeekTotals = z.infer<typeof weekTotalsSchema>;
 
-export const weeklyReportSchema = weekTotalsSchema.extend({
   /** A Monday. */
   weekStart: localDateSchema,
   topApps: z
@@ -36,20 +32,3 @@ export type ReportSummary = Pick<
   WeeklyReport,
   'weekStart' | 'dayCount' | 'avgIndex' | 'daysMet' | 'prevAvgIndex'
 >;
-
-/** Sums the `days` of one week. Returns null when there are none. */
-export function summarizeWeek(days: readonly DaySummary[]): WeekTotals | null {
-  if (days.length === 0) return null;
-  const sumDays = (getValue: (day: DaySummary) => number): number =>
-    days.reduce((sum, day) => sum + getValue(day), 0);
-  const indexSum = sumDays((day) => Math.round(day.avgIndex * day.sampleCount));
-  return {
-    dayCount: days.length,
-    avgIndex: indexSum / sumDays((day) => day.sampleCount),
-    minIndex: Math.min(...days.map((day) => day.minIndex)),
-    screenMin: sumDays((day) => day.screenMin),
-    managedMin: sumDays((day) => day.managedMin),
-    unlocks: sumDays((day) => day.unlocks),
-    daysMet: days.filter((day) => day.status === 'met').length,
-  };
-}

@@ -1,7 +1,6 @@
 import type { AppDaySummary } from '../calendar/daySummary';
-import { roundToMinutes } from '../calendar/duration';
+import { DAYS_PER_WEEK, roundToMinutes } from '../calendar/duration';
 import type { LocalDate } from '../calendar/localDate';
-import { DAYS_PER_WEEK } from '../reports/weeklyReport';
 import { listClosedSummaries, type PeriodDay } from './period';
 
 /** A week with fewer days of data is no basis for a comparison. */

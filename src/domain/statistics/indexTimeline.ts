@@ -28,7 +28,7 @@ export interface IndexTimeline {
   gaps: Gap[];
 }
 
-export interface ShadedSpan extends TimeRange {
+interface ShadedSpan extends TimeRange {
   activity: Activity;
   samples: IndexSample[];
 }

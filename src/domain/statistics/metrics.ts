@@ -1,12 +1,10 @@
 import type { DaySummary, HourSummary } from '../calendar/daySummary';
-import { MINUTE_MS } from '../calendar/duration';
+import { DAYS_PER_WEEK, HOURS_PER_DAY, MINUTE_MS } from '../calendar/duration';
 import { getWeekdayIndex } from '../calendar/localDate';
-import { DAYS_PER_WEEK, summarizeWeek } from '../reports/weeklyReport';
+import { summarizeDays } from './periodTotals';
 
 export const METRICS = ['avgIndex', 'managedMin', 'screenMin', 'unlocks'] as const;
 export type Metric = (typeof METRICS)[number];
-
-const HOURS_PER_DAY = 24;
 
 /** The sums of one local hour over a range of dates. */
 export interface HourTotals extends Omit<HourSummary, 'date' | 'startMs' | 'minIndex' | 'checks'> {
@@ -16,8 +14,7 @@ export interface HourTotals extends Omit<HourSummary, 'date' | 'startMs' | 'minI
 
 /** Returns the rounded daily mean; for the index, the mean of all samples. Null without `days`. */
 export function averageDays(days: readonly DaySummary[], metric: Metric): number | null {
-  // A report's sums hold for any number of days, and sharing them keeps the two in agreement.
-  const totals = summarizeWeek(days);
+  const totals = summarizeDays(days);
   if (!totals) return null;
   return Math.round(metric === 'avgIndex' ? totals.avgIndex : totals[metric] / totals.dayCount);
 }

@@ -1,5 +1,6 @@
-import type { ReportSummary, WeekTotals } from '../reports/weeklyReport';
+import type { ReportSummary } from '../reports/weeklyReport';
 import type { Metric } from './metrics';
+import type { PeriodTotals } from './periodTotals';
 
 export type UsageMetric = Exclude<Metric, 'avgIndex'>;
 
@@ -13,14 +14,14 @@ export function getIndexChange({ avgIndex, prevAvgIndex }: ReportSummary): numbe
   return prevAvgIndex === null ? null : Math.round(avgIndex) - Math.round(prevAvgIndex);
 }
 
-export function getDailyAverage(week: WeekTotals, metric: UsageMetric): number {
+export function getDailyAverage(week: PeriodTotals, metric: UsageMetric): number {
   return Math.round(week[metric] / week.dayCount);
 }
 
 /** Compares daily averages, so that a partial week does not look lighter than a full one. */
 export function getDailyChange(
-  week: WeekTotals,
-  previousWeek: WeekTotals,
+  week: PeriodTotals,
+  previousWeek: PeriodTotals,
   metric: UsageMetric,
 ): number {
   return getDailyAverage(week, metric) - getDailyAverage(previousWeek, metric);

@@ -6,7 +6,7 @@ import { applyGoalDay, applyMissedDay, type Streak } from './streak';
 /** The length of the day on which daylight saving ends. Only travel makes a day longer. */
 const MAX_RATED_DAY_MS = 25 * HOUR_MS;
 
-export type UnratedCause = 'beforeOnboarding' | 'onboardingDay' | 'longDay' | 'insufficientData';
+type UnratedCause = 'beforeOnboarding' | 'onboardingDay' | 'longDay' | 'insufficientData';
 
 /** Returns why the finished `day` counts neither for nor against the streak, or null. */
 export function getUnratedCause(

@@ -1,8 +1,7 @@
 import moment from 'moment';
 import type { DayStatus, DaySummary } from '../calendar/daySummary';
+import { DAYS_PER_WEEK } from '../calendar/duration';
 import { getWeekdayIndex, listDates, type LocalDate } from '../calendar/localDate';
-
-export const DAYS_PER_WEEK = 7;
 
 export type DayMarkKind = DayStatus | 'noData';
 
@@ -14,14 +13,9 @@ export interface CalendarDay {
 }
 
 /** The dates that Dorong has been recording, inclusive. */
-export interface RecordedRange {
+interface RecordedRange {
   firstDate: LocalDate;
   today: LocalDate;
-}
-
-/** Returns the first date of the month that is `monthOffset` months from the one holding `date`. */
-export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
-  return moment.utc(date).startOf('month').add(monthOffset, 'months').format(moment.HTML5_FMT.DATE);
 }
 
 function getMarkWithoutSummary(

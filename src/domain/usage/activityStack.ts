@@ -14,7 +14,7 @@ export const activityStackSchema = z.array(
     resumedAtMs: instantSchema,
   }),
 );
-export type ActivityStack = z.infer<typeof activityStackSchema>;
+type ActivityStack = z.infer<typeof activityStackSchema>;
 
 /** Applies an ACTIVITY_RESUMED, ACTIVITY_PAUSED or ACTIVITY_STOPPED `event`. */
 export function applyActivityEvent(stack: ActivityStack, event: AndroidEvent): ActivityStack {

@@ -19,7 +19,7 @@ export interface UsageRecords {
 }
 
 /** `state` and the records that ended on the way to it. */
-export interface ParseResult extends UsageRecords {
+interface ParseResult extends UsageRecords {
   state: ParserState;
 }
 

@@ -15,7 +15,7 @@ export const gradeChangeSchema = z.object({
   previousGrade: gradeSchema,
   changedAtMs: instantSchema,
 });
-export type GradeChange = z.infer<typeof gradeChangeSchema>;
+type GradeChange = z.infer<typeof gradeChangeSchema>;
 
 /** Keeps Android's order and raises each timestamp that is lower than an earlier one. */
 export function enforceTimeOrder(events: readonly AndroidEvent[]): AndroidEvent[] {

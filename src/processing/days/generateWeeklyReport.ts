@@ -1,7 +1,7 @@
 import { listAppTotals } from '../../db/repositories/appDaySummaryRepository';
 import { listWeekDays } from '../../db/repositories/daySummaryRepository';
 import { saveWeeklyReport } from '../../db/repositories/weeklyReportRepository';
-import { roundToMinutes } from '../../domain/calendar/duration';
+import { DAYS_PER_WEEK, roundToMinutes } from '../../domain/calendar/duration';
 import {
   addDays,
   getDateStartMs,
@@ -9,7 +9,8 @@ import {
   type LocalDate,
   type TimeZone,
 } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK, summarizeWeek, TOP_APP_COUNT } from '../../domain/reports/weeklyReport';
+import { TOP_APP_COUNT } from '../../domain/reports/weeklyReport';
+import { summarizeDays } from '../../domain/statistics/periodTotals';
 import type { SqlConnection } from '../../services/Database';
 
 /** Stores the report of a finished week, if the week has data and ends after onboarding. */
@@ -21,10 +22,10 @@ export async function generateWeeklyReport(
 ): Promise<void> {
   const weekEndMs = getDateStartMs(addDays(weekStart, DAYS_PER_WEEK), timeZone);
   if (onboardedAtMs === null || weekEndMs <= onboardedAtMs) return;
-  const totals = summarizeWeek(await listWeekDays(sql, weekStart));
+  const totals = summarizeDays(await listWeekDays(sql, weekStart));
   if (!totals) return;
 
-  const previousTotals = summarizeWeek(await listWeekDays(sql, addDays(weekStart, -DAYS_PER_WEEK)));
+  const previousTotals = summarizeDays(await listWeekDays(sql, addDays(weekStart, -DAYS_PER_WEEK)));
   const appTotals = await listAppTotals(sql, weekStart, getWeekEnd(weekStart));
   await saveWeeklyReport(sql, {
     ...totals,

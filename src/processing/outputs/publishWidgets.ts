@@ -3,7 +3,7 @@ import { getDisplayState } from '../../domain/outputs/displayState';
 import type { Sparkline } from '../../domain/outputs/sparkline';
 import type { Status } from '../../domain/status';
 import type { Services } from '../../services/Services';
-import type { PlacedWidget } from '../../services/WidgetHost';
+import type { WidgetInstance } from '../../services/WidgetHost';
 import { renderWidget } from '../../widget/renderWidget';
 import { buildWidgetContent } from '../../widget/widgetContent';
 import { selectLayout } from '../../widget/widgetLayout';
@@ -13,7 +13,7 @@ import { getOutputCache } from './outputCache';
 /** Reads nothing unless one of `widgets` is large. */
 async function loadSparklineIfShown(
   { database }: Services,
-  widgets: PlacedWidget[],
+  widgets: WidgetInstance[],
   status: Status | null,
 ): Promise<Sparkline> {
   const endMs = status?.lastProcessedAtMs;

@@ -1,16 +1,16 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { AppSearchField } from '../../components/AppSearchField';
-import { Button } from '../../components/Button';
-import { FilterChips } from '../../components/FilterChips';
-import { GradePicker } from '../../components/GradePicker';
-import { MessageState } from '../../components/MessageState';
-import { SectionHeading } from '../../components/SectionHeading';
+import { AppSearchField } from '../../components/apps/AppSearchField';
+import { GradePicker } from '../../components/apps/GradePicker';
+import { Button } from '../../components/controls/Button';
+import { FilterChips } from '../../components/controls/FilterChips';
+import { MessageState } from '../../components/feedback/MessageState';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { GRADES, type Grade } from '../../domain/apps/appGrade';
 import { searchApps } from '../../domain/apps/appSearch';
-import { useLanguage } from '../../store/useSettings';
-import type { GradedApp } from '../../store/appGrades';
+import type { GradedApp } from '../../store/queries/searchableApps';
+import { useLanguage } from '../../store/settings/useSettings';
 import { AppList } from './AppList';
 import { formatTodayUse } from './formatTodayUse';
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconBadge } from '../../components/IconBadge';
-import { MessageState } from '../../components/MessageState';
-import { ErrorLine } from '../../components/NoteLine';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import { loadGradedApps, useInstalledAppSync } from '../../store/appGrades';
-import { useDatabaseQuery } from '../../store/useDatabaseQuery';
+import { ErrorLine } from '../../components/feedback/ErrorLine';
+import { MessageState } from '../../components/feedback/MessageState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { Screen } from '../../components/layout/Screen';
+import { useInstalledAppSync } from '../../store/apps/useAppGrades';
+import { loadGradedApps } from '../../store/queries/searchableApps';
+import { useDatabaseQuery } from '../../store/queries/useDatabaseQuery';
 import { AppBrowser } from './AppBrowser';
 
 export function AppGradesScreen(): ReactElement {

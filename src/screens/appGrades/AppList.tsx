@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
-import { Tile } from '../../components/Tile';
-import type { GradedApp } from '../../store/appGrades';
+import { Tile } from '../../components/layout/Tile';
+import type { GradedApp } from '../../store/queries/searchableApps';
 import { SPACING } from '../../theme/layout';
 import { AppRow } from './AppRow';
 

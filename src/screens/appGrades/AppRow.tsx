@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppIcon } from '../../components/AppIcon';
-import { CustomGradeTag } from '../../components/CustomGradeTag';
-import { GradeChip } from '../../components/GradeChip';
-import { ListRow } from '../../components/ListRow';
-import { useLanguage } from '../../store/useSettings';
-import type { GradedApp } from '../../store/appGrades';
+import { AppIcon } from '../../components/apps/AppIcon';
+import { CustomGradeTag } from '../../components/apps/CustomGradeTag';
+import { GradeChip } from '../../components/apps/GradeChip';
+import { ListRow } from '../../components/layout/ListRow';
+import type { GradedApp } from '../../store/queries/searchableApps';
+import { useLanguage } from '../../store/settings/useSettings';
 import { formatTodayUse } from './formatTodayUse';
 
 interface AppRowProps extends Pick<

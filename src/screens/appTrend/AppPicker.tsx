@@ -1,16 +1,16 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { AppIcon } from '../../components/AppIcon';
-import { AppSearchField } from '../../components/AppSearchField';
-import { AppText } from '../../components/AppText';
-import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
+import { AppIcon } from '../../components/apps/AppIcon';
+import { AppSearchField } from '../../components/apps/AppSearchField';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ListRow } from '../../components/layout/ListRow';
+import { AppText } from '../../components/text/AppText';
 import { searchApps } from '../../domain/apps/appSearch';
 import { formatDuration } from '../../i18n/formatters';
-import { loadAppUsage } from '../../store/statistics';
-import { useDatabaseQuery } from '../../store/useDatabaseQuery';
-import { useLanguage } from '../../store/useSettings';
+import { loadAppUsage } from '../../store/queries/searchableApps';
+import { useDatabaseQuery } from '../../store/queries/useDatabaseQuery';
+import { useLanguage } from '../../store/settings/useSettings';
 import { SPACING, TILE_PADDING } from '../../theme/layout';
 
 interface AppPickerProps {
@@ -18,18 +18,18 @@ interface AppPickerProps {
   onSelect: (packageId: string) => void;
 }
 
-interface AppRowProps extends AppPickerProps {
+interface AppPickerRowProps extends AppPickerProps {
   packageId: string;
   label: string;
   periodMin: number;
 }
 
-const AppRow = memo(function AppRow({
+const AppPickerRow = memo(function AppPickerRow({
   packageId,
   label,
   periodMin,
   onSelect,
-}: AppRowProps): ReactElement {
+}: AppPickerRowProps): ReactElement {
   const { t } = useTranslation('appTrend');
   const duration = formatDuration(periodMin, useLanguage());
   return (
@@ -60,7 +60,7 @@ export function AppPicker({ onSelect }: AppPickerProps): ReactElement {
             data={searchApps(apps, searchText)}
             keyExtractor={({ packageId }) => packageId}
             renderItem={({ item: { packageId, label, periodMin } }) => (
-              <AppRow
+              <AppPickerRow
                 packageId={packageId}
                 label={label}
                 periodMin={periodMin}

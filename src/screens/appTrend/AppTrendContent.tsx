@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppIcon } from '../../components/AppIcon';
+import { AppIcon } from '../../components/apps/AppIcon';
+import { GradeChip } from '../../components/apps/GradeChip';
+import { GradePicker } from '../../components/apps/GradePicker';
 import { BarChart } from '../../components/charts/BarChart';
-import { FigureTiles } from '../../components/FigureTiles';
-import { GradeChip } from '../../components/GradeChip';
-import { GradePicker } from '../../components/GradePicker';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sentence } from '../../components/Sentence';
-import { Tile } from '../../components/Tile';
+import { Icon } from '../../components/icons/Icon';
+import { FigureTiles } from '../../components/layout/FigureTiles';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tile } from '../../components/layout/Tile';
+import { Sentence } from '../../components/text/Sentence';
 import type { AppGrade } from '../../domain/apps/appGrade';
-import type { TrendedApp } from '../../store/statistics';
-import { useLanguage } from '../../store/useSettings';
+import type { AppWithTrend } from '../../store/queries/statistics';
+import { useLanguage } from '../../store/settings/useSettings';
 import { buildTrendChart, formatTrendSentence } from './appTrendView';
 
 function GradeTile({ app }: { app: AppGrade }): ReactElement {
@@ -44,14 +44,14 @@ function GradeTile({ app }: { app: AppGrade }): ReactElement {
 }
 
 interface AppTrendContentProps {
-  trendedApp: TrendedApp;
+  appWithTrend: AppWithTrend;
   onChooseApp: () => void;
 }
 
-export function AppTrendContent({ trendedApp, onChooseApp }: AppTrendContentProps): ReactElement {
+export function AppTrendContent({ appWithTrend, onChooseApp }: AppTrendContentProps): ReactElement {
   const { t } = useTranslation('appTrend');
   const language = useLanguage();
-  const { app, trend } = trendedApp;
+  const { app, trend } = appWithTrend;
   return (
     <>
       <Tile isPadded={false}>
@@ -64,10 +64,10 @@ export function AppTrendContent({ trendedApp, onChooseApp }: AppTrendContentProp
           onPress={onChooseApp}
         />
       </Tile>
-      <Sentence>{formatTrendSentence(trendedApp, language)}</Sentence>
+      <Sentence>{formatTrendSentence(appWithTrend, language)}</Sentence>
       {trend.isUsed && (
         <>
-          <BarChart key={app.packageId} model={buildTrendChart(trendedApp, language)} />
+          <BarChart key={app.packageId} model={buildTrendChart(appWithTrend, language)} />
           <FigureTiles
             figures={[
               { value: trend.todayMin, label: t('todayMin') },

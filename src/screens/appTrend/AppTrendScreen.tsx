@@ -1,14 +1,14 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { IconBadge } from '../../components/IconBadge';
-import { MessageState } from '../../components/MessageState';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { MessageState } from '../../components/feedback/MessageState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { Screen } from '../../components/layout/Screen';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { SqlConnection } from '../../services/Database';
-import { loadAppTrend } from '../../store/statistics';
-import { useDatabaseQuery } from '../../store/useDatabaseQuery';
+import { loadAppTrend } from '../../store/queries/statistics';
+import { useDatabaseQuery } from '../../store/queries/useDatabaseQuery';
 import { AppPicker } from './AppPicker';
 import { AppTrendContent } from './AppTrendContent';
 
@@ -33,9 +33,9 @@ export function AppTrendScreen({ route }: AppTrendScreenProps): ReactElement {
   return (
     <Screen title={t('title')}>
       <QueryContent query={query}>
-        {(trendedApp) =>
-          trendedApp ? (
-            <AppTrendContent trendedApp={trendedApp} onChooseApp={openPicker} />
+        {(appWithTrend) =>
+          appWithTrend ? (
+            <AppTrendContent appWithTrend={appWithTrend} onChooseApp={openPicker} />
           ) : (
             <MessageState
               illustration={<IconBadge name="poll" />}

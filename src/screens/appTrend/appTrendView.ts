@@ -4,11 +4,11 @@ import type { Language } from '../../domain/settings/settings';
 import { getDirection } from '../../domain/statistics/weekComparison';
 import { formatMinutes, formatRoundedMinutes } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';
-import type { TrendedApp } from '../../store/statistics';
+import type { AppWithTrend } from '../../store/queries/statistics';
 import { listAxisTicks } from '../../theme/chartGeometry';
 import { GRADE_TOKENS } from '../../theme/colors';
 
-export function formatTrendSentence({ app, trend }: TrendedApp, language: Language): string {
+export function formatTrendSentence({ app, trend }: AppWithTrend, language: Language): string {
   const t = getTranslator(language, 'appTrend');
   const { recentWeekAverageMin: recentMin, previousWeekAverageMin: previousMin } = trend;
   const getValues = (minutes: number): { app: string; duration: string } => ({
@@ -25,7 +25,7 @@ export function formatTrendSentence({ app, trend }: TrendedApp, language: Langua
   });
 }
 
-export function buildTrendChart({ app, trend }: TrendedApp, language: Language): BarChartModel {
+export function buildTrendChart({ app, trend }: AppWithTrend, language: Language): BarChartModel {
   const t = getTranslator(language, 'charts');
   const { days, averageMin } = trend;
   const bars = buildDayBars(

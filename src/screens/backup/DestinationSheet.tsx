@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ErrorLine } from '../../components/NoteLine';
-import { showToast } from '../../components/toast';
-import type { BackupExportState } from '../../store/backupExportStore';
+import { Button } from '../../components/controls/Button';
+import { ErrorLine } from '../../components/feedback/ErrorLine';
+import { showToast } from '../../components/feedback/toast';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { AppText } from '../../components/text/AppText';
+import type { BackupExportState } from '../../store/backup/backupExportStore';
 import { SPACING } from '../../theme/layout';
 import { FileRow } from './FileRow';
 

@@ -3,19 +3,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ErrorLine, NoteLine } from '../../components/NoteLine';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
-import { Sentence } from '../../components/Sentence';
-import { Tile } from '../../components/Tile';
+import { Button } from '../../components/controls/Button';
+import { ErrorLine } from '../../components/feedback/ErrorLine';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Screen } from '../../components/layout/Screen';
+import { Tile } from '../../components/layout/Tile';
+import { Sentence } from '../../components/text/Sentence';
 import {
   isPasswordConfirmed,
   isPasswordLongEnough,
   MIN_PASSWORD_LENGTH,
   newPasswordSchema,
 } from '../../domain/backupPassword';
-import { useBackupExport } from '../../store/useBackup';
+import { useBackupExport } from '../../store/backup/useBackup';
 import { SPACING } from '../../theme/layout';
 import { DestinationSheet } from './DestinationSheet';
 import { PasswordField } from './PasswordField';

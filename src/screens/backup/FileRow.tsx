@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { Icon } from '../../components/icons/Icon';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { AppText } from '../../components/text/AppText';
 import { SPACING } from '../../theme/layout';
 
 const BYTES_PER_KB = 1024;

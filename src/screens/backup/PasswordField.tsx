@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
+import { IconButton } from '../../components/controls/IconButton';
+import { TextField } from '../../components/controls/TextField';
 
 export function PasswordField(fieldProps: ComponentProps<typeof TextField>): ReactElement {
   const { t } = useTranslation('backup');

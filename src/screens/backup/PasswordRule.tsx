@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { InlineIcon } from '../../components/InlineIcon';
+import { InlineIcon } from '../../components/icons/InlineIcon';
+import { AppText } from '../../components/text/AppText';
 import { SPACING } from '../../theme/layout';
 
 export function PasswordRule({ rule, isMet }: { rule: string; isMet: boolean }): ReactElement {

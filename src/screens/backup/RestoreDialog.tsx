@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { AppText } from '../../components/text/AppText';
 import { toLocalDate } from '../../domain/calendar/localDate';
 import { formatDate, formatTime } from '../../i18n/formatters';
-import type { BackupImportState, BackupSummary } from '../../store/backupImportStore';
+import type { BackupImportState, BackupSummary } from '../../store/backup/backupImportStore';
 import { useServices } from '../../store/ServicesContext';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
 

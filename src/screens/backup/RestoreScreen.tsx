@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStatusStore } from '../../store/useStatus';
+import { useStatusStore } from '../../store/status/useStatus';
 import { ImportPane } from './ImportPane';
 
 /** The import alone, for onboarding and for a database that cannot be opened. */

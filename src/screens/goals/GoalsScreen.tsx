@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Button } from '../../components/controls/Button';
+import { showSaveError, showToast } from '../../components/feedback/toast';
 import { GoalsForm } from '../../components/goalsForm/GoalsForm';
 import { useGoalsForm } from '../../components/goalsForm/useGoalsForm';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Tile } from '../../components/Tile';
-import { showSaveError, showToast } from '../../components/toast';
-import { useUnsavedEditsGuard } from '../../components/useUnsavedEditsGuard';
-import { useGoalActions, useManagedAppCount } from '../../store/useGoals';
+import { ListRow } from '../../components/layout/ListRow';
+import { Screen } from '../../components/layout/Screen';
+import { Tile } from '../../components/layout/Tile';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useUnsavedEditsGuard } from '../../components/overlays/useUnsavedEditsGuard';
+import { useGoalActions, useManagedAppCount } from '../../store/settings/useGoals';
 
 function AppGradesTile(): ReactElement {
   const { t } = useTranslation('goals');

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { IconBadge } from '../../components/IconBadge';
-import { Sentence } from '../../components/Sentence';
-import { Tile } from '../../components/Tile';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { useSystemSettings } from '../../components/useSystemSettings';
+import { Button } from '../../components/controls/Button';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { Tile } from '../../components/layout/Tile';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
+import { useSystemSettings } from '../../components/system/useSystemSettings';
+import { AppText } from '../../components/text/AppText';
+import { Sentence } from '../../components/text/Sentence';
 import { RADII, SPACING } from '../../theme/layout';
 
 export function AccessRevokedTile(): ReactElement {

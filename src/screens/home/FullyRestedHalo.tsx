@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
-import { Icon } from '../../components/Icon';
-import { RING_SIZE } from '../../components/IndexRing';
+import { Icon } from '../../components/icons/Icon';
+import { RING_SIZE } from '../../components/ring/IndexRing';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII } from '../../theme/layout';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Sentence } from '../../components/Sentence';
+import { IconButton } from '../../components/controls/IconButton';
+import { Sentence } from '../../components/text/Sentence';
 import { GUTTER, SPACING } from '../../theme/layout';
 
 export function HomeHeader(): ReactElement {

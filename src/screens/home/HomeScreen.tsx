@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MessageState } from '../../components/MessageState';
-import { Screen } from '../../components/Screen';
+import { MessageState } from '../../components/feedback/MessageState';
+import { Screen } from '../../components/layout/Screen';
 import { getStage } from '../../domain/streak/stage';
-import { usePermissions } from '../../store/usePermissions';
-import { useStatus } from '../../store/useStatus';
+import { usePermissions } from '../../store/permissions/usePermissions';
+import { useStatus } from '../../store/status/useStatus';
 import { AccessRevokedTile } from './AccessRevokedTile';
 import { GoalsTile } from './GoalsTile';
 import { HomeHeader } from './HomeHeader';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { InlineIcon } from '../../components/InlineIcon';
-import { Sentence } from '../../components/Sentence';
-import { Touchable } from '../../components/Touchable';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Touchable } from '../../components/controls/Touchable';
+import { InlineIcon } from '../../components/icons/InlineIcon';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
+import { AppText } from '../../components/text/AppText';
+import { Sentence } from '../../components/text/Sentence';
 import type { Reading } from '../../domain/status';
 import {
   formatBuilding,
@@ -15,8 +15,8 @@ import {
   formatReasonMarkup,
   formatRecovery,
 } from '../../i18n/statusText';
-import { useLanguage } from '../../store/useSettings';
-import { useStatusStore } from '../../store/useStatus';
+import { useLanguage } from '../../store/settings/useSettings';
+import { useStatusStore } from '../../store/status/useStatus';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
 
@@ -39,10 +39,10 @@ export function ReadingSummary({ reading }: { reading: Reading }): ReactElement 
   const language = useLanguage();
   const progress = useStatusStore((state) => state.progress);
   const { fontSize } = useAppTheme().typeScale.headlineMedium;
-  const isShort = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   // A smaller size keeps a typical reason on one line.
-  const reasonStyle = !isLargeText && { fontSize: fontSize - (isShort ? 3 : 1) };
+  const reasonStyle = !isLargeText && { fontSize: fontSize - (isShortScreen ? 3 : 1) };
   const recovery = formatRecovery(reading, language);
   return (
     <View style={styles.summary}>

@@ -1,6 +1,6 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RING_SIZE } from '../../components/IndexRing';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { RING_SIZE } from '../../components/ring/IndexRing';
 import { GUTTER } from '../../theme/layout';
 
 const SCENE_HEIGHT = 340;

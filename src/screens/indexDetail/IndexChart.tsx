@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { getIndexBarColor } from '../../components/charts/barChartModel';
 import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
 import { ChartScrubber } from '../../components/charts/ChartScrubber';
-import { Tile } from '../../components/Tile';
+import { Tile } from '../../components/layout/Tile';
 import { WINDOW_MINUTES } from '../../domain/balance/balanceIndex';
 import { MINUTE_MS } from '../../domain/calendar/duration';
 import { getMinuteDetail } from '../../domain/statistics/indexTimeline';
 import { formatRecentTime } from '../../i18n/formatters';
-import type { IndexDetail } from '../../store/indexDetail';
+import type { IndexDetail } from '../../store/queries/indexDetail';
 import { useServices } from '../../store/ServicesContext';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
 import { ACTIVITIES, ACTIVITY_TOKENS, MARKER_HEIGHTS } from './activityStyles';
@@ -56,8 +56,8 @@ export function IndexChart({ timeline, labelsByPackageId, floor }: IndexDetail):
       setChosenMinuteMs(position === WINDOW_MINUTES - 1 ? null : startMs + position * MINUTE_MS),
     [startMs],
   );
-  const isLookingBack = chosenMinuteMs !== null && chosenMinuteMs >= startMs;
-  const minuteMs = isLookingBack ? chosenMinuteMs : endMs - MINUTE_MS;
+  const isPastMinuteSelected = chosenMinuteMs !== null && chosenMinuteMs >= startMs;
+  const minuteMs = isPastMinuteSelected ? chosenMinuteMs : endMs - MINUTE_MS;
 
   const detail = getMinuteDetail(timeline, minuteMs);
   const { value, title, explanation } = formatMinuteDetail(
@@ -73,9 +73,9 @@ export function IndexChart({ timeline, labelsByPackageId, floor }: IndexDetail):
       <MinuteReadout
         value={value}
         title={title}
-        explanation={isLookingBack || value === null ? explanation : t('hint')}
+        explanation={isPastMinuteSelected || value === null ? explanation : t('hint')}
         time={time}
-        isInverted={isLookingBack}
+        isInverted={isPastMinuteSelected}
       />
       <ChartScrubber
         label={t('chart')}
@@ -91,7 +91,7 @@ export function IndexChart({ timeline, labelsByPackageId, floor }: IndexDetail):
           return (
             <>
               <IndexPlot timeline={timeline} floor={floor} plotWidth={plotWidth} />
-              {isLookingBack && (
+              {isPastMinuteSelected && (
                 <View style={[styles.cursor, { left, backgroundColor: colors.inverseSurface }]} />
               )}
               {value !== null && (

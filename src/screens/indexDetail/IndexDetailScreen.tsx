@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconBadge } from '../../components/IconBadge';
-import { MessageState } from '../../components/MessageState';
-import { NoteLine } from '../../components/NoteLine';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import { Sentence } from '../../components/Sentence';
+import { MessageState } from '../../components/feedback/MessageState';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { Screen } from '../../components/layout/Screen';
+import { Sentence } from '../../components/text/Sentence';
 import { listLargestChanges } from '../../domain/statistics/indexTimeline';
 import { formatBuilding } from '../../i18n/statusText';
-import { loadIndexDetail, type IndexDetail } from '../../store/indexDetail';
-import { useDatabaseQuery } from '../../store/useDatabaseQuery';
-import { useLanguage } from '../../store/useSettings';
-import { useStatus } from '../../store/useStatus';
+import { loadIndexDetail, type IndexDetail } from '../../store/queries/indexDetail';
+import { useDatabaseQuery } from '../../store/queries/useDatabaseQuery';
+import { useLanguage } from '../../store/settings/useSettings';
+import { useStatus } from '../../store/status/useStatus';
 import { ChangeList } from './ChangeList';
 import { formatTimelineSentence } from './formatTimelineSentence';
 import { IndexChart } from './IndexChart';
 
-function Summary({ timeline }: Pick<IndexDetail, 'timeline'>): ReactElement {
+function TimelineSummary({ timeline }: Pick<IndexDetail, 'timeline'>): ReactElement {
   const language = useLanguage();
   const { reading, pausedSinceMs } = useStatus();
   const values = timeline.samples.map(({ value }) => value);
@@ -36,7 +36,7 @@ function IndexDetailContent({ detail }: { detail: IndexDetail }): ReactElement {
   const { drops, rises } = listLargestChanges(detail.timeline);
   return (
     <>
-      <Summary timeline={detail.timeline} />
+      <TimelineSummary timeline={detail.timeline} />
       <IndexChart {...detail} />
       <ChangeList heading={t('drops')} emptyText={t('noDrops')} spans={drops} detail={detail} />
       <ChangeList heading={t('rises')} emptyText={t('noRises')} spans={rises} detail={detail} />

@@ -13,9 +13,9 @@ import { formatTime } from '../../i18n/formatters';
 import { useServices } from '../../store/ServicesContext';
 import { useAppTheme } from '../../theme/appTheme';
 import {
-  describeBar,
-  describeIndexArea,
-  describeIndexLine,
+  buildBarPath,
+  buildIndexAreaPath,
+  buildIndexLinePath,
   type Box,
 } from '../../theme/chartGeometry';
 import { ACTIVITIES, ACTIVITY_TOKENS, MARKER_HEIGHTS } from './activityStyles';
@@ -32,9 +32,9 @@ import {
 const LINE_WIDTH = 2.2;
 const MARKER_RADIUS = 1.5;
 const LABEL_CENTER_Y = INDEX_PLOT_HEIGHT - 8;
-/** A time label needs this much room on either side of its tick. */
+/** A time label needs this much space on either side of its tick. */
 const TIME_LABEL_MARGIN = 18;
-/** Half of the room that the "Now" label takes. */
+/** Half of the space that the "Now" label takes. */
 const NOW_LABEL_MARGIN = 18;
 const FLOOR_LABEL_OFFSET = 11;
 
@@ -65,7 +65,7 @@ export const IndexPlot = memo(function IndexPlot({
     return x >= TIME_LABEL_MARGIN && x <= plotWidth - NOW_LABEL_MARGIN - TIME_LABEL_MARGIN;
   });
   const floorY = scaleIndex(floor);
-  const hasRoomBelowFloor = floorY + 2 * FLOOR_LABEL_OFFSET <= LINE_BOTTOM_Y;
+  const isFloorLabelBelow = floorY + 2 * FLOOR_LABEL_OFFSET <= LINE_BOTTOM_Y;
 
   return (
     <Svg width={plotWidth + VALUE_AXIS_WIDTH} height={INDEX_PLOT_HEIGHT}>
@@ -75,13 +75,13 @@ export const IndexPlot = memo(function IndexPlot({
         const token = ACTIVITY_TOKENS[activity];
         const markerTopY = MARKER_BASELINE_Y - MARKER_HEIGHTS[activity];
         const markers = spans.map((span) =>
-          describeBar(toBox(span, markerTopY, MARKER_BASELINE_Y), MARKER_RADIUS),
+          buildBarPath(toBox(span, markerTopY, MARKER_BASELINE_Y), MARKER_RADIUS),
         );
         const samples = spans.flatMap((span) => span.samples);
         return (
           <G key={activity}>
             <Path
-              d={describeIndexArea(samples, scaleTime, scaleIndex)}
+              d={buildIndexAreaPath(samples, scaleTime, scaleIndex)}
               fill={colors[`${token}Container`]}
             />
             <Path d={markers.join('')} fill={colors[token]} />
@@ -94,7 +94,7 @@ export const IndexPlot = memo(function IndexPlot({
       />
       <ReferenceLine y={floorY} width={plotWidth} />
       <Path
-        d={describeIndexLine(timeline.samples, scaleTime, scaleIndex)}
+        d={buildIndexLinePath(timeline.samples, scaleTime, scaleIndex)}
         fill="none"
         stroke={colors.onSurface}
         strokeWidth={LINE_WIDTH}
@@ -103,7 +103,7 @@ export const IndexPlot = memo(function IndexPlot({
       />
       <PlotText
         x={6}
-        centerY={floorY + (hasRoomBelowFloor ? FLOOR_LABEL_OFFSET : -FLOOR_LABEL_OFFSET)}
+        centerY={floorY + (isFloorLabelBelow ? FLOOR_LABEL_OFFSET : -FLOOR_LABEL_OFFSET)}
         anchor="start"
         isStrong
       >

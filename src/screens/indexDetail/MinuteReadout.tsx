@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';
 import type { MinuteText } from './minuteText';

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import thirdParty from '../../../assets/thirdPartyNotices.json';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Tile } from '../../components/Tile';
+import { ListRow } from '../../components/layout/ListRow';
+import { Screen } from '../../components/layout/Screen';
+import { Tile } from '../../components/layout/Tile';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { AppText } from '../../components/text/AppText';
 import { SPACING, TILE_PADDING } from '../../theme/layout';
 
-type Notice = (typeof thirdParty.notices)[number];
+type LicenseNotice = (typeof thirdParty.notices)[number];
 
-function NoticeText({ notice }: { notice: Notice }): ReactElement {
+function NoticeText({ notice }: { notice: LicenseNotice }): ReactElement {
   return (
     <>
       <AppText role="heading" variant="titleLarge">
@@ -28,10 +28,10 @@ function NoticeText({ notice }: { notice: Notice }): ReactElement {
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation('licenses');
   // The notice outlives `isSheetVisible`, so that the sheet keeps its text while it closes.
-  const [notice, setNotice] = useState<Notice | null>(null);
+  const [notice, setNotice] = useState<LicenseNotice | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function showNotice(selectedNotice: Notice): void {
+  function showNotice(selectedNotice: LicenseNotice): void {
     setNotice(selectedNotice);
     setIsSheetVisible(true);
   }

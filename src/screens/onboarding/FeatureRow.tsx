@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/icons/Icon';
+import { AppText } from '../../components/text/AppText';
 import type { ColorToken } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MessageState } from '../../components/feedback/MessageState';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Screen } from '../../components/layout/Screen';
 import { MascotPond } from '../../components/mascot/MascotPond';
-import { MessageState } from '../../components/MessageState';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
 import { SPACING } from '../../theme/layout';
 
 /** Shows that the import has started before it reports its first day. */

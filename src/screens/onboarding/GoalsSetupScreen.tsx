@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Button } from '../../components/controls/Button';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { showSaveError } from '../../components/feedback/toast';
 import { GoalsForm } from '../../components/goalsForm/GoalsForm';
 import { useGoalsForm } from '../../components/goalsForm/useGoalsForm';
-import { NoteLine } from '../../components/NoteLine';
-import { Screen } from '../../components/Screen';
-import { showSaveError } from '../../components/toast';
-import { useUnsavedEditsGuard } from '../../components/useUnsavedEditsGuard';
-import { useGoalActions } from '../../store/useGoals';
+import { Screen } from '../../components/layout/Screen';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useUnsavedEditsGuard } from '../../components/overlays/useUnsavedEditsGuard';
+import { useGoalActions } from '../../store/settings/useGoals';
 import { FirstImportScreen } from './FirstImportScreen';
 import { StepHeader } from './StepHeader';
 

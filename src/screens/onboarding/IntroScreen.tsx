@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AnimatedIndex } from '../../components/AnimatedIndex';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { IndexScene } from '../../components/IndexScene';
-import { Screen } from '../../components/Screen';
-import { Sentence } from '../../components/Sentence';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Button } from '../../components/controls/Button';
+import { Screen } from '../../components/layout/Screen';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
+import { AnimatedIndex } from '../../components/ring/AnimatedIndex';
+import { IndexScene } from '../../components/ring/IndexScene';
+import { AppText } from '../../components/text/AppText';
+import { Sentence } from '../../components/text/Sentence';
 import { SPACING } from '../../theme/layout';
 import { FeatureRow } from './FeatureRow';
 import { EXAMPLE_INDEX } from './illustrations';
@@ -17,9 +17,9 @@ import { StepHeader } from './StepHeader';
 
 /** On a short screen the scene sits beside the title, so that the whole step fits. */
 function IntroHeading({ title }: { title: string }): ReactElement {
-  const isShort = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
-  const isRow = isShort && !isLargeText;
+  const isRow = isShortScreen && !isLargeText;
   const scale = isRow ? 0.46 : 0.85;
   return (
     <View style={isRow ? styles.row : styles.column}>

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { InlineIcon } from '../../components/InlineIcon';
-import { Screen } from '../../components/Screen';
-import { Sentence } from '../../components/Sentence';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { useSystemSettings } from '../../components/useSystemSettings';
+import { Button } from '../../components/controls/Button';
+import { InlineIcon } from '../../components/icons/InlineIcon';
+import { Screen } from '../../components/layout/Screen';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
+import { useSystemSettings } from '../../components/system/useSystemSettings';
+import { AppText } from '../../components/text/AppText';
+import { Sentence } from '../../components/text/Sentence';
 import type { PermissionName } from '../../services/Permissions';
-import { usePermissions } from '../../store/usePermissions';
+import { usePermissions } from '../../store/permissions/usePermissions';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
 import { FeatureRow } from './FeatureRow';
@@ -74,20 +74,20 @@ export function PermissionStep({
 }: PermissionStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const isGranted = usePermissions().granted[permission];
-  const isShort = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   const text = t(permission, { returnObjects: true });
   return (
     <Screen
       header={<StepHeader stepNumber={stepNumber} />}
       footer={<StepActions permission={permission} onContinue={onContinue} />}
     >
-      {/* On a short screen, the privacy promises of usage access need the room. */}
-      {!(isShort && permission === 'usageAccess') && illustration}
+      {/* On a short screen, the privacy statements of usage access need the space. */}
+      {!(isShortScreen && permission === 'usageAccess') && illustration}
       <View style={styles.heading}>
         <AppText variant="bodySmall" color="onSurfaceVariant">
           {t(permission === 'usageAccess' ? 'required' : 'optional')}
         </AppText>
-        <Sentence role="heading" variant={isShort ? 'headlineMedium' : 'headlineLarge'}>
+        <Sentence role="heading" variant={isShortScreen ? 'headlineMedium' : 'headlineLarge'}>
           {text.title}
         </Sentence>
       </View>

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { useSystemSettings } from '../../components/useSystemSettings';
+import { Button } from '../../components/controls/Button';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { useSystemSettings } from '../../components/system/useSystemSettings';
+import { AppText } from '../../components/text/AppText';
 import { SPACING } from '../../theme/layout';
 
 /** Android 15 withholds usage access and overlays from a sideloaded app until the user allows them. */

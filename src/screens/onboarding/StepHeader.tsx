@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { useAppTheme } from '../../theme/appTheme';
 import { GUTTER, MIN_HEIGHTS, RADII } from '../../theme/layout';
 

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { SwitchIndicator } from '../../components/controls/SwitchIndicator';
+import { Icon } from '../../components/icons/Icon';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 import { Mascot } from '../../components/mascot/Mascot';
-import { SwitchIndicator } from '../../components/SwitchIndicator';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { AppText } from '../../components/text/AppText';
 import { formatBand, formatReason } from '../../i18n/statusText';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { useAppTheme } from '../../theme/appTheme';
 import { EDGE_LIGHT_COLOR } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/layout';
@@ -17,22 +17,26 @@ const MIN_PHONE_WIDTH = 76;
 export const EXAMPLE_INDEX = 72;
 const EXAMPLE_REASON = { kind: 'rest', minutes: 45, isContinuous: true, change: 11 } as const;
 
-function Frame({ children }: { children: (mascotSize: number) => ReactNode }): ReactElement {
+function IllustrationFrame({
+  children,
+}: {
+  children: (mascotSize: number) => ReactNode;
+}): ReactElement {
   const { colors } = useAppTheme();
-  const isShort = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
         {
-          height: isShort ? 128 : 228,
-          marginBottom: isShort ? 0 : SPACING.sm,
+          height: isShortScreen ? 128 : 228,
+          marginBottom: isShortScreen ? 0 : SPACING.sm,
           backgroundColor: colors.primaryContainer,
         },
       ]}
     >
-      {children(isShort ? 64 : 136)}
+      {children(isShortScreen ? 64 : 136)}
     </View>
   );
 }
@@ -44,11 +48,11 @@ interface SystemCardProps {
   trailing: ReactNode;
 }
 
-/** The mascot standing on a likeness of a row in Android's own interface. */
+/** The mascot standing on a mock-up of a row in Android's own interface. */
 function SystemCard({ badge, title, text, trailing }: SystemCardProps): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <Frame>
+    <IllustrationFrame>
       {(mascotSize) => (
         <View style={styles.cardScene}>
           <View style={[styles.cardMascot, { marginBottom: -0.16 * mascotSize }]}>
@@ -68,7 +72,7 @@ function SystemCard({ badge, title, text, trailing }: SystemCardProps): ReactEle
           </View>
         </View>
       )}
-    </Frame>
+    </IllustrationFrame>
   );
 }
 
@@ -103,7 +107,7 @@ export function NotificationIllustration(): ReactElement {
 export function EdgeLightIllustration(): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <Frame>
+    <IllustrationFrame>
       {(mascotSize) => (
         <View style={styles.phoneScene}>
           <View
@@ -121,7 +125,7 @@ export function EdgeLightIllustration(): ReactElement {
           <Mascot stage="adult" band="mid" size={mascotSize} isAnimated />
         </View>
       )}
-    </Frame>
+    </IllustrationFrame>
   );
 }
 

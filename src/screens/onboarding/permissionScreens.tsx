@@ -20,7 +20,7 @@ export function UsageAccessScreen(): ReactElement {
   );
 }
 
-export function NotificationsScreen(): ReactElement {
+export function NotificationPermissionScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <PermissionStep
@@ -33,7 +33,7 @@ export function NotificationsScreen(): ReactElement {
   );
 }
 
-export function OverlayScreen(): ReactElement {
+export function OverlayPermissionScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <PermissionStep

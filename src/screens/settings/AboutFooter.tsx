@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Mascot } from '../../components/mascot/Mascot';
+import { AppText } from '../../components/text/AppText';
 import { getStage } from '../../domain/streak/stage';
 import { useServices } from '../../store/ServicesContext';
-import { useStatus } from '../../store/useStatus';
+import { useStatus } from '../../store/status/useStatus';
 import { SPACING } from '../../theme/layout';
 
 const MASCOT_SIZE = 80;

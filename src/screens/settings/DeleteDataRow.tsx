@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/toast';
+import { showToast } from '../../components/feedback/toast';
+import { ListRow } from '../../components/layout/ListRow';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { i18n } from '../../i18n/i18n';
-import { useDeleteAllData } from '../../store/useBackup';
+import { useDeleteAllData } from '../../store/backup/useBackup';
 
 export function DeleteDataRow(): ReactElement {
   const { t } = useTranslation('backup');

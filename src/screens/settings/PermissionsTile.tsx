@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { InlineIcon } from '../../components/InlineIcon';
-import { ListRow } from '../../components/ListRow';
-import { Tile } from '../../components/Tile';
-import { useSystemSettings } from '../../components/useSystemSettings';
+import { InlineIcon } from '../../components/icons/InlineIcon';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tile } from '../../components/layout/Tile';
+import { useSystemSettings } from '../../components/system/useSystemSettings';
+import { AppText } from '../../components/text/AppText';
 import type { PermissionName } from '../../services/Permissions';
-import { usePermissions } from '../../store/usePermissions';
+import { usePermissions } from '../../store/permissions/usePermissions';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/layout';
 

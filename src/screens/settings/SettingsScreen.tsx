@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Tile } from '../../components/Tile';
+import { ListRow } from '../../components/layout/ListRow';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { Tile } from '../../components/layout/Tile';
 import { AboutFooter } from './AboutFooter';
 import { AppearanceTile } from './AppearanceTile';
 import { DeleteDataRow } from './DeleteDataRow';

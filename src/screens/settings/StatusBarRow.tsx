@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchRow } from '../../components/SwitchRow';
-import { usePermissions } from '../../store/usePermissions';
-import { useSettings } from '../../store/useSettings';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { usePermissions } from '../../store/permissions/usePermissions';
+import { useSettings } from '../../store/settings/useSettings';
 import { useSaveSettings } from './useSaveSettings';
 
 /** Shows as off while notifications are denied, and keeps the stored choice for when they return. */

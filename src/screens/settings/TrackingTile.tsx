@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Tile } from '../../components/Tile';
-import { useSystemSettings } from '../../components/useSystemSettings';
+import { Icon } from '../../components/icons/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tile } from '../../components/layout/Tile';
+import { useSystemSettings } from '../../components/system/useSystemSettings';
 import { formatRecentTime } from '../../i18n/formatters';
+import { usePermissions } from '../../store/permissions/usePermissions';
 import { useServices } from '../../store/ServicesContext';
-import { usePermissions } from '../../store/usePermissions';
-import { useLanguage } from '../../store/useSettings';
-import { useStatus } from '../../store/useStatus';
+import { useLanguage } from '../../store/settings/useSettings';
+import { useStatus } from '../../store/status/useStatus';
 
 function TrackingStateRow(): ReactElement {
   const { t } = useTranslation('settings');

@@ -1,6 +1,6 @@
-import { showSaveError } from '../../components/toast';
+import { showSaveError } from '../../components/feedback/toast';
 import type { Settings } from '../../domain/settings/settings';
-import { useUpdateSettings } from '../../store/useSettings';
+import { useUpdateSettings } from '../../store/settings/useSettings';
 
 /** The returned function saves `changes`, and reports a failure in a toast. */
 export function useSaveSettings(): (changes: Partial<Settings>) => void {

@@ -1,7 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
-import { LoadingState } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { Screen } from '../../components/layout/Screen';
 
 /** A longer wait means that a background catch-up holds the database. */
 const SPLASH_TIMEOUT_MS = 1500;

@@ -1,10 +1,10 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { IconBadge } from '../../components/IconBadge';
-import { MessageState } from '../../components/MessageState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { MessageState } from '../../components/feedback/MessageState';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { Screen } from '../../components/layout/Screen';
 
 function RenderErrorScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   const { t } = useTranslation('startup');

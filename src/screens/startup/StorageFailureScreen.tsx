@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconBadge } from '../../components/IconBadge';
-import { MessageState } from '../../components/MessageState';
-import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/toast';
-import { RESTORABLE_FAILURES } from '../../store/backupImportStore';
-import type { Failure } from '../../store/statusStore';
-import { useStatusStore } from '../../store/useStatus';
-import { useStorageRecovery } from '../../store/useStorageRecovery';
+import { Button } from '../../components/controls/Button';
+import { MessageState } from '../../components/feedback/MessageState';
+import { showToast } from '../../components/feedback/toast';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { Screen } from '../../components/layout/Screen';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { RESTORABLE_FAILURES } from '../../store/backup/backupImportStore';
+import { useStorageRecovery } from '../../store/backup/useStorageRecovery';
+import type { DatabaseFailure } from '../../store/status/statusStore';
+import { useStatusStore } from '../../store/status/useStatus';
 import type { IconName } from '../../theme/icons';
 
-const FAILURE_ICONS: Record<Failure, IconName> = {
+const FAILURE_ICONS: Record<DatabaseFailure, IconName> = {
   keyStoreUnavailable: 'key-outline',
   encryptionUnavailable: 'lock-open-variant-outline',
   keyLost: 'key-outline',
@@ -24,7 +24,7 @@ const FAILURE_ICONS: Record<Failure, IconName> = {
 };
 
 /** After any other failure the data is intact, so erasing it is not offered. */
-const PERMANENT_FAILURES: Failure[] = ['keyLost', 'corrupt'];
+const PERMANENT_FAILURES: DatabaseFailure[] = ['keyLost', 'corrupt'];
 
 export function StorageFailureScreen(): ReactElement {
   const { t } = useTranslation(['startup', 'common', 'backup']);

@@ -2,22 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon } from '../../components/AppIcon';
+import { AppIcon } from '../../components/apps/AppIcon';
 import { BarSparkline } from '../../components/charts/BarSparkline';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Tile } from '../../components/Tile';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { Icon } from '../../components/icons/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { Tile } from '../../components/layout/Tile';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { formatMinutes } from '../../i18n/formatters';
-import type { TrendedApp } from '../../store/statistics';
-import { useLanguage } from '../../store/useSettings';
+import type { AppWithTrend } from '../../store/queries/statistics';
+import { useLanguage } from '../../store/settings/useSettings';
 import { GRADE_TOKENS } from '../../theme/colors';
 
 /** Fewer bars show no trend. */
 const MIN_SPARKLINE_DAY_COUNT = 7;
 
-export function TopApps({ apps }: { apps: readonly TrendedApp[] }): ReactElement {
+export function TopApps({ apps }: { apps: readonly AppWithTrend[] }): ReactElement {
   const { t } = useTranslation('statistics');
   const navigation = useNavigation();
   const language = useLanguage();

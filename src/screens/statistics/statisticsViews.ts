@@ -1,7 +1,7 @@
 import type { BarChartModel, ChartBar } from '../../components/charts/barChartModel';
 import type { LegendItem } from '../../components/charts/ChartLegend';
 import { buildDayBars } from '../../components/charts/dayBars';
-import { DAYS_PER_WEEK } from '../../domain/reports/weeklyReport';
+import { DAYS_PER_WEEK } from '../../domain/calendar/duration';
 import type { Language } from '../../domain/settings/settings';
 import {
   averageByHour,
@@ -17,7 +17,7 @@ import {
 } from '../../domain/statistics/period';
 import { formatWeekday } from '../../i18n/formatters';
 import { getTranslator } from '../../i18n/i18n';
-import type { Statistics } from '../../store/statistics';
+import type { Statistics } from '../../store/queries/statistics';
 import {
   BAND_LEGEND,
   formatBarValue,

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { NoteLine } from '../../components/NoteLine';
-import { Tile } from '../../components/Tile';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { Icon } from '../../components/icons/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tile } from '../../components/layout/Tile';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { AppText } from '../../components/text/AppText';
 import type { DaySummary } from '../../domain/calendar/daySummary';
 import { getDayLimits, isFloorCarriedOver, listBrokenGoals } from '../../domain/goals/brokenGoals';
 import { GOAL_NAMES, type GoalName } from '../../domain/goals/goals';
 import { formatMinutes } from '../../i18n/formatters';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { useAppTheme } from '../../theme/appTheme';
 import { SPACING } from '../../theme/layout';
 

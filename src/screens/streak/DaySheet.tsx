@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { DayMark } from '../../components/DayMark';
+import { DayMark } from '../../components/icons/DayMark';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { AppText } from '../../components/text/AppText';
 import type { DaySummary } from '../../domain/calendar/daySummary';
 import type { LocalDate } from '../../domain/calendar/localDate';
 import { getUnratedCause } from '../../domain/streak/rateDay';
 import type { DayMarkKind } from '../../domain/streak/streakCalendar';
 import { formatDate } from '../../i18n/formatters';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { SPACING } from '../../theme/layout';
 import { DayResults } from './DayResults';
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DayMark } from '../../components/DayMark';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
+import { DayMark } from '../../components/icons/DayMark';
+import { AppText } from '../../components/text/AppText';
+import { DAYS_PER_WEEK } from '../../domain/calendar/duration';
 import type { LocalDate } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK, type CalendarDay } from '../../domain/streak/streakCalendar';
+import { type CalendarDay } from '../../domain/streak/streakCalendar';
 import { formatDate, formatWeekday } from '../../i18n/formatters';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { MIN_HEIGHTS, RADII, SPACING } from '../../theme/layout';
 import { useCalendarMargin } from './useCalendarMargin';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Tile } from '../../components/Tile';
+import { Icon } from '../../components/icons/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tile } from '../../components/layout/Tile';
 import { GOAL_DAYS_PER_SHIELD, MAX_SHIELDS, type Streak } from '../../domain/streak/streak';
 import { SPACING } from '../../theme/layout';
 

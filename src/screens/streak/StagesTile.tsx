@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/icons/Icon';
+import { Tile } from '../../components/layout/Tile';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { Mascot } from '../../components/mascot/Mascot';
 import { MascotSilhouette } from '../../components/mascot/MascotSilhouette';
-import { Tile } from '../../components/Tile';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { AppText } from '../../components/text/AppText';
 import { getStage, STAGE_GOAL_DAYS, STAGES, type Stage } from '../../domain/streak/stage';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII, SPACING } from '../../theme/layout';

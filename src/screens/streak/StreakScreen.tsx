@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Screen } from '../../components/layout/Screen';
 import { getBand } from '../../domain/balance/balanceIndex';
 import type { LocalDate } from '../../domain/calendar/localDate';
-import { useStreakMonth } from '../../store/streakMonth';
-import { usePermissions } from '../../store/usePermissions';
-import { useStatus } from '../../store/useStatus';
+import { usePermissions } from '../../store/permissions/usePermissions';
+import { useStreakMonth } from '../../store/queries/streakMonth';
+import { useStatus } from '../../store/status/useStatus';
 import { TILE_GAP } from '../../theme/layout';
 import { CalendarTile } from './CalendarTile';
 import { ShieldTile } from './ShieldTile';

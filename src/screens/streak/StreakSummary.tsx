@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { FigureTiles } from '../../components/FigureTiles';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { FigureTiles } from '../../components/layout/FigureTiles';
 import { MascotPond } from '../../components/mascot/MascotPond';
-import { NoteLine } from '../../components/NoteLine';
-import { Sentence } from '../../components/Sentence';
+import { AppText } from '../../components/text/AppText';
+import { Sentence } from '../../components/text/Sentence';
 import type { Band } from '../../domain/balance/balanceIndex';
 import { getNextStage, getStage } from '../../domain/streak/stage';
 import type { Streak } from '../../domain/streak/streak';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/text/AppText';
 import { useAppTheme } from '../../theme/appTheme';
 
 /** Sets the digits of a formatted quantity as figures, and its units small and muted. */

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { BarChart } from '../../components/charts/BarChart';
 import { getIndexBarColor, type ChartBar } from '../../components/charts/barChartModel';
 import { INDEX_TICKS, VALUE_AXIS_WIDTH } from '../../components/charts/plotLayout';
-import { DayMark } from '../../components/DayMark';
-import { Icon } from '../../components/Icon';
+import { DayMark } from '../../components/icons/DayMark';
+import { Icon } from '../../components/icons/Icon';
+import { AppText } from '../../components/text/AppText';
 import type { PeriodDay } from '../../domain/statistics/period';
 import { formatDate, formatWeekday } from '../../i18n/formatters';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { formatDayStatuses } from './reportText';
 
 const MARK_SIZE = 18;

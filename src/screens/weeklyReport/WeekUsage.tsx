@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Tile } from '../../components/Tile';
-import { useLanguage } from '../../store/useSettings';
-import type { ReportDetail } from '../../store/weeklyReports';
+import { ListRow } from '../../components/layout/ListRow';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { Tile } from '../../components/layout/Tile';
+import type { ReportDetail } from '../../store/queries/weeklyReports';
+import { useLanguage } from '../../store/settings/useSettings';
 import { Quantity } from './Quantity';
 import { formatDailyComparison, formatUsage } from './reportText';
 

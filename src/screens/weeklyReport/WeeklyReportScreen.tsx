@@ -2,23 +2,23 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FigureTiles } from '../../components/FigureTiles';
-import { IconBadge } from '../../components/IconBadge';
+import { MessageState } from '../../components/feedback/MessageState';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { IconBadge } from '../../components/icons/IconBadge';
+import { FigureTiles } from '../../components/layout/FigureTiles';
+import { Screen } from '../../components/layout/Screen';
 import { Mascot } from '../../components/mascot/Mascot';
-import { MessageState } from '../../components/MessageState';
-import { NoteLine } from '../../components/NoteLine';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import { Sentence } from '../../components/Sentence';
+import { Sentence } from '../../components/text/Sentence';
 import { getBand } from '../../domain/balance/balanceIndex';
+import { DAYS_PER_WEEK } from '../../domain/calendar/duration';
 import type { LocalDate } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK } from '../../domain/reports/weeklyReport';
 import { formatWeekday } from '../../i18n/formatters';
 import { formatWeek } from '../../i18n/weekText';
 import type { SqlConnection } from '../../services/Database';
-import { useDatabaseQuery } from '../../store/useDatabaseQuery';
-import { useLanguage } from '../../store/useSettings';
-import { loadReportDetail, type ReportDetail } from '../../store/weeklyReports';
+import { useDatabaseQuery } from '../../store/queries/useDatabaseQuery';
+import { loadReportDetail, type ReportDetail } from '../../store/queries/weeklyReports';
+import { useLanguage } from '../../store/settings/useSettings';
 import { SPACING } from '../../theme/layout';
 import { formatReportSentence } from './reportText';
 import { WeekChart } from './WeekChart';
@@ -29,7 +29,7 @@ const MASCOT_SIZE = 116;
 /** At a font scale of 1. The mascot moves above a sentence that would be narrower. */
 const MIN_SENTENCE_WIDTH = 180;
 
-function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): ReactElement {
+function ReportContent({ report, days, previousWeek, topApps, stage }: ReportDetail): ReactElement {
   const { t } = useTranslation('reports');
   const language = useLanguage();
   const { fontScale } = useWindowDimensions();
@@ -42,7 +42,7 @@ function Report({ report, days, previousWeek, topApps, stage }: ReportDetail): R
   const lowestWeekday = formatWeekday(lowestDayIndex, 'short', language);
   return (
     <>
-      <View style={styles.opening}>
+      <View style={styles.header}>
         <Sentence style={[styles.sentence, { flexBasis: MIN_SENTENCE_WIDTH * fontScale }]}>
           {formatReportSentence(report, language)}
         </Sentence>
@@ -82,7 +82,7 @@ export function WeeklyReportScreen({
       <QueryContent query={query}>
         {(detail) =>
           detail ? (
-            <Report {...detail} />
+            <ReportContent {...detail} />
           ) : (
             <MessageState
               illustration={<IconBadge name="calendar-blank-outline" />}
@@ -97,7 +97,7 @@ export function WeeklyReportScreen({
 }
 
 const styles = StyleSheet.create({
-  opening: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',

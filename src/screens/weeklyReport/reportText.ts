@@ -1,6 +1,7 @@
-import type { WeeklyReport, WeekTotals } from '../../domain/reports/weeklyReport';
+import type { WeeklyReport } from '../../domain/reports/weeklyReport';
 import type { Language } from '../../domain/settings/settings';
 import type { PeriodDay } from '../../domain/statistics/period';
+import type { PeriodTotals } from '../../domain/statistics/periodTotals';
 import {
   getDailyAverage,
   getDailyChange,
@@ -26,8 +27,8 @@ export function formatUsage(value: number, metric: UsageMetric, language: Langua
 
 /** Returns "35 min less a day", or the daily average when there is no change to tell. */
 export function formatDailyComparison(
-  week: WeekTotals,
-  previousWeek: WeekTotals | null,
+  week: PeriodTotals,
+  previousWeek: PeriodTotals | null,
   metric: UsageMetric,
   language: Language,
 ): string {

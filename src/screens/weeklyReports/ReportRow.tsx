@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompactIndexRing } from '../../components/CompactIndexRing';
-import { ListRow } from '../../components/ListRow';
-import { Tile } from '../../components/Tile';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tile } from '../../components/layout/Tile';
+import { CompactIndexRing } from '../../components/ring/CompactIndexRing';
 import type { ReportSummary } from '../../domain/reports/weeklyReport';
 import { formatWeek } from '../../i18n/weekText';
-import { useLanguage } from '../../store/useSettings';
+import { useLanguage } from '../../store/settings/useSettings';
 import { formatReportSubtitle } from './reportListText';
 
 export function ReportRow({ report }: { report: ReportSummary }): ReactElement {

@@ -1,36 +1,36 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { MessageState } from '../../components/feedback/MessageState';
+import { NoteLine } from '../../components/feedback/NoteLine';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/layout/SectionHeading';
 import { MascotPond } from '../../components/mascot/MascotPond';
-import { MessageState } from '../../components/MessageState';
-import { NoteLine } from '../../components/NoteLine';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Sentence } from '../../components/Sentence';
-import { addDays, type LocalDate } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK } from '../../domain/reports/weeklyReport';
+import { Sentence } from '../../components/text/Sentence';
+import { DAYS_PER_WEEK } from '../../domain/calendar/duration';
+import { addDays, splitDate } from '../../domain/calendar/localDate';
 import { formatDate } from '../../i18n/formatters';
 import type { SqlConnection } from '../../services/Database';
-import { useDatabaseQuery } from '../../store/useDatabaseQuery';
-import { useLanguage } from '../../store/useSettings';
-import { loadReportList, REPORT_PAGE_SIZE, type ReportList } from '../../store/weeklyReports';
+import { useDatabaseQuery } from '../../store/queries/useDatabaseQuery';
+import {
+  loadReportList,
+  REPORT_PAGE_SIZE,
+  type ReportList,
+} from '../../store/queries/weeklyReports';
+import { useLanguage } from '../../store/settings/useSettings';
 import { SPACING } from '../../theme/layout';
 import { formatListSentence } from './reportListText';
 import { ReportRow } from './ReportRow';
 
 const MASCOT_SIZE = 150;
 
-function getYear(date: LocalDate): string {
-  return date.slice(0, 4);
-}
-
-interface ReportsProps {
+interface ReportListContentProps {
   list: ReportList;
   onRequestPages: (pageCount: number) => void;
 }
 
-function Reports({ list, onRequestPages }: ReportsProps): ReactElement {
+function ReportListContent({ list, onRequestPages }: ReportListContentProps): ReactElement {
   const { t } = useTranslation('reports');
   const language = useLanguage();
   const { reports, hasMore, currentWeekStart, stage } = list;
@@ -53,8 +53,9 @@ function Reports({ list, onRequestPages }: ReportsProps): ReactElement {
       data={reports}
       keyExtractor={({ weekStart }) => weekStart}
       renderItem={({ item, index }) => {
-        const year = getYear(item.weekStart);
-        const startsYear = year !== getYear(reports[index - 1]?.weekStart ?? currentWeekStart);
+        const { year } = splitDate(item.weekStart);
+        const startsYear =
+          year !== splitDate(reports[index - 1]?.weekStart ?? currentWeekStart).year;
         return (
           <View style={styles.item}>
             {startsYear && <SectionHeading>{t('year', { year })}</SectionHeading>}
@@ -88,7 +89,7 @@ export function WeeklyReportsScreen(): ReactElement {
   return (
     <Screen title={t('title')} isScrollable={false}>
       <QueryContent query={query}>
-        {(list) => <Reports list={list} onRequestPages={setPageCount} />}
+        {(list) => <ReportListContent list={list} onRequestPages={setPageCount} />}
       </QueryContent>
     </Screen>
   );

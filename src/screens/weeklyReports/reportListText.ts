@@ -1,5 +1,6 @@
+import { DAYS_PER_WEEK } from '../../domain/calendar/duration';
 import { addDays } from '../../domain/calendar/localDate';
-import { DAYS_PER_WEEK, type ReportSummary } from '../../domain/reports/weeklyReport';
+import { type ReportSummary } from '../../domain/reports/weeklyReport';
 import type { Language } from '../../domain/settings/settings';
 import {
   getDirection,
@@ -7,7 +8,7 @@ import {
   isFirstMostBalanced,
 } from '../../domain/statistics/weekComparison';
 import { getTranslator } from '../../i18n/i18n';
-import { REPORT_PAGE_SIZE, type ReportList } from '../../store/weeklyReports';
+import { REPORT_PAGE_SIZE, type ReportList } from '../../store/queries/weeklyReports';
 
 /** Compares only the first page, so that the sentence stays the same as more pages load. */
 export function formatListSentence(

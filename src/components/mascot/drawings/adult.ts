@@ -5,13 +5,13 @@ import { drawHead, drawLeafGills, type Head, type HeadPose } from './head';
 import { drawDrowsyMark, drawSleepMarks } from './ornaments';
 import { ADULT_PALETTE as palette } from './palette';
 import { ADULT_PATHS } from './paths';
-import { fillSpots, type Layer, type Spot } from './shape';
+import { fillCircles, type Circle, type Layer } from './shape';
 
 const HEAD: Head = {
   palette,
   rightGills: drawLeafGills(palette),
   details: [
-    fillSpots(
+    fillCircles(
       [
         [13, -26, 4.8],
         [26, -21, 3],
@@ -28,7 +28,7 @@ const HEAD_POSE: HeadPose = {
   scale: 0.98,
   chinShadow: 'M-22 33C-6 47 26 46 40 26Z',
 };
-const TAIL_SPOTS: Spot[] = [
+const TAIL_SPOTS: Circle[] = [
   [161, 132.3, 4.8],
   [179.4, 111.8, 4.3],
   [185.2, 84.7, 3.7],

@@ -1,30 +1,30 @@
-import type { Palette } from './palette';
+import type { MascotPalette } from './palette';
 import { ADULT_PATHS, LYING_PATHS } from './paths';
 import {
+  buildEllipsePath,
   createTailLayer,
-  describeEllipse,
+  fillCircles,
   fillPath,
-  fillSpots,
   strokePath,
+  type Circle,
   type Layer,
   type Shape,
-  type Spot,
 } from './shape';
 
 export function drawTail(
   paths: { tail: string; tailShade: string },
-  spots: Spot[],
-  palette: Palette,
+  spots: Circle[],
+  palette: MascotPalette,
 ): Shape[] {
   return [
     fillPath(paths.tail, palette.skin),
     fillPath(paths.tailShade, palette.shade),
-    fillSpots(spots, palette.spot),
+    fillCircles(spots, palette.spot),
   ];
 }
 
 /** The grown body on four legs, without the head. */
-export function drawStandingBody(palette: Palette, tail: Shape[]): Layer[] {
+export function drawStandingBody(palette: MascotPalette, tail: Shape[]): Layer[] {
   const farToes =
     'M48 167l2.6 6.6M48 167l-5 5.8M48 167l-9.4 1.2M119 167l3.4 5.8M119 167l-3.7 5.7M119 167l-8.4 1.8';
   const nearToes =
@@ -47,7 +47,7 @@ export function drawStandingBody(palette: Palette, tail: Shape[]): Layer[] {
         fillPath(ADULT_PATHS.nearLegs, palette.skin),
         strokePath(nearToes, palette.skin, 6.6),
         strokePath('M111 150Q110.5 158 107 165M132 150Q131 158 137 165', palette.shade, 2),
-        fillSpots(
+        fillCircles(
           [
             [120, 132, 5.2],
             [132, 138, 2.8],
@@ -59,8 +59,8 @@ export function drawStandingBody(palette: Palette, tail: Shape[]): Layer[] {
   ];
 }
 
-export function drawLyingTail(palette: Palette): Layer {
-  const spots: Spot[] = [
+export function drawLyingTail(palette: MascotPalette): Layer {
+  const spots: Circle[] = [
     [169.2, 143.9, 3.8],
     [183.8, 126.1, 3.4],
     [182.4, 106.7, 2.8],
@@ -70,21 +70,21 @@ export function drawLyingTail(palette: Palette): Layer {
   return createTailLayer(124, 153, drawTail(LYING_PATHS, spots, palette));
 }
 
-export function drawLyingTrunk(palette: Palette): Shape[] {
+export function drawLyingTrunk(palette: MascotPalette): Shape[] {
   return [
     fillPath('M70 124C96 116 112 128 130 134.5C150 142 146 172 124 172H70Z', palette.skin),
     fillPath('M108 126C128 140 122 168 100 172H44L40 150Z', palette.shade),
-    fillSpots([[135, 145, 4]], palette.spot),
+    fillCircles([[135, 145, 4]], palette.spot),
     strokePath('M128 164C130 152 148 152 150 166', palette.shade, 2),
-    fillPath(describeEllipse(137, 170, 12, 6), palette.paw),
+    fillPath(buildEllipsePath(137, 170, 12, 6), palette.paw),
     strokePath('M131 171v3M137 171.5v3.5', palette.shade, 1.8),
   ];
 }
 
 /** The front paws of a lying body, drawn over the head. */
-export function drawFrontPaws(palette: Palette): Shape[] {
+export function drawFrontPaws(palette: MascotPalette): Shape[] {
   return [38, 88].flatMap((x) => [
-    fillPath(describeEllipse(x, 169, 13, 7.5), palette.paw),
+    fillPath(buildEllipsePath(x, 169, 13, 7.5), palette.paw),
     strokePath(`M${x - 4} 171v4M${x + 4} 171v4`, palette.shade, 1.8),
   ]);
 }

@@ -6,13 +6,13 @@ import { drawDrowsyMark, drawSleepMarks, LOTUS } from './ornaments';
 import { ART_COLORS, ELDER_PALETTE as palette } from './palette';
 import { ELDER_PATHS, HEAD_PATHS } from './paths';
 import {
-  describeEllipse,
+  addMirroredShapes,
+  buildEllipsePath,
   fillPath,
-  pairShapes,
   strokePath,
   transformShapes,
+  type Circle,
   type Layer,
-  type Spot,
 } from './shape';
 
 const HEAD: Head = {
@@ -21,8 +21,8 @@ const HEAD: Head = {
   details: [
     // Glasses and brows.
     strokePath('M-13 -1Q0 -7 13 -1', palette.spot, 2.6),
-    ...pairShapes([
-      strokePath(describeEllipse(27, 1, 14, 14), palette.spot, 2.6),
+    ...addMirroredShapes([
+      strokePath(buildEllipsePath(27, 1, 14, 14), palette.spot, 2.6),
       fillPath(HEAD_PATHS.brow, ART_COLORS.highlight),
     ]),
     // A lotus on its leaf.
@@ -31,7 +31,7 @@ const HEAD: Head = {
   ],
 };
 const HEAD_POSE: HeadPose = { x: 69, y: 84, degrees: -3, scale: 0.97 };
-const TAIL_SPOTS: Spot[] = [
+const TAIL_SPOTS: Circle[] = [
   [159, 131.8, 5.2],
   [176, 111.2, 4.7],
   [181.9, 82.6, 4.2],

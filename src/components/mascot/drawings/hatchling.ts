@@ -5,10 +5,10 @@ import { drawDrowsyMark, drawSleepMarks } from './ornaments';
 import { ART_COLORS, LARVA_PALETTE as palette } from './palette';
 import { HATCHLING_PATHS } from './paths';
 import {
+  buildEllipsePath,
   createTailLayer,
-  describeEllipse,
+  fillCircles,
   fillPath,
-  fillSpots,
   transformShapes,
   type Layer,
 } from './shape';
@@ -30,7 +30,7 @@ const BODY: Layer[] = [
   {
     shapes: [
       ...transformShapes('rotate(-18 94 149)', [
-        fillPath(describeEllipse(94, 149, 12, 14), palette.belly),
+        fillPath(buildEllipsePath(94, 149, 12, 14), palette.belly),
       ]),
       fillPath(HATCHLING_PATHS.arms, palette.shade),
     ],
@@ -39,14 +39,14 @@ const BODY: Layer[] = [
 
 const BUBBLES: Layer = {
   shapes: [
-    fillSpots(
+    fillCircles(
       [
         [166, 46, 7],
         [152, 31, 4],
       ],
       ART_COLORS.bubble,
     ),
-    fillSpots([[168, 44, 2]], ART_COLORS.highlight),
+    fillCircles([[168, 44, 2]], ART_COLORS.highlight),
   ],
 };
 

@@ -1,12 +1,12 @@
 import type { Face } from './faces';
-import type { Palette } from './palette';
+import type { MascotPalette } from './palette';
 import { HEAD_PATHS } from './paths';
 import {
-  describeEllipse,
+  addMirroredShapes,
+  buildEllipsePath,
+  fillCircles,
   fillPath,
-  fillSpots,
   mirrorShapes,
-  pairShapes,
   strokePath,
   transformShapes,
   type Layer,
@@ -17,7 +17,7 @@ import {
 
 /** What a stage's head keeps in every mood, in the head's coordinates. */
 export interface Head {
-  palette: Palette;
+  palette: MascotPalette;
   rightGills: Shape[];
   /** Drawn over the skin and under the face. */
   details: Shape[];
@@ -38,7 +38,11 @@ const HEAD_OUTLINE =
 const EYES_CENTER_Y = 1;
 const MOUTH_CENTER_Y = 20;
 
-export function drawFeatheredGills(palette: Palette, scaleX: number, scaleY: number): Shape[] {
+export function drawFeatheredGills(
+  palette: MascotPalette,
+  scaleX: number,
+  scaleY: number,
+): Shape[] {
   const gill = transformShapes(`scale(${scaleX} ${scaleY})`, [
     fillPath(HEAD_PATHS.featheredGill, palette.gill),
     strokePath('M0 0H34.1', palette.gillVein, 4.6),
@@ -50,7 +54,7 @@ export function drawFeatheredGills(palette: Palette, scaleX: number, scaleY: num
   ].flatMap((transform) => transformShapes(transform, gill));
 }
 
-export function drawLeafGills(palette: Palette): Shape[] {
+export function drawLeafGills(palette: MascotPalette): Shape[] {
   const gill = [
     fillPath(HEAD_PATHS.leafGill, palette.gill),
     strokePath('M0 0H10.5', palette.gillVein, 2),
@@ -81,9 +85,9 @@ export function drawHead(
   const skin = [
     ...(pose.chinShadow ? [fillPath(pose.chinShadow, palette.shade)] : []),
     fillPath(HEAD_OUTLINE, palette.skin),
-    ...pairShapes([
-      fillPath(describeEllipse(38, 15, 7.5, 4.8), palette.cheek),
-      fillSpots([[4.5, 7, 1.3]], palette.nostril),
+    ...addMirroredShapes([
+      fillPath(buildEllipsePath(38, 15, 7.5, 4.8), palette.cheek),
+      fillCircles([[4.5, 7, 1.3]], palette.nostril),
     ]),
     ...details,
   ];

@@ -7,8 +7,8 @@ import { ADULT_PALETTE as palette } from './palette';
 import { JUVENILE_PATHS } from './paths';
 import {
   createTailLayer,
+  fillCircles,
   fillPath,
-  fillSpots,
   strokePath,
   transformShapes,
   type Layer,
@@ -18,7 +18,7 @@ const HEAD: Head = {
   palette,
   rightGills: drawFeatheredGills(palette, 0.71, 0.77),
   details: [
-    fillSpots(
+    fillCircles(
       [
         [12, -26, 4],
         [23, -22, 2.4],
@@ -62,7 +62,7 @@ const STANDING_BODY: Layer[] = [
         palette.skin,
       ),
       fillPath('M67 126C65 146 71 163 90 166.7C99 166 98 138 96 126Z', palette.belly),
-      fillSpots([[121, 142, 4]], palette.spot),
+      fillCircles([[121, 142, 4]], palette.spot),
       fillPath(JUVENILE_PATHS.nearLegs, palette.skin),
       strokePath(NEAR_TOES, palette.skin, 5.6),
       strokePath('M113 155Q113 161 110 166.5M124 156Q123 162 128 166.5', palette.shade, 1.8),

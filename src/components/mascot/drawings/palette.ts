@@ -26,16 +26,16 @@ export const ADULT_PALETTE = {
   gill: ART_COLORS.rose,
   gillVein: ART_COLORS.pink,
 };
-export type Palette = typeof ADULT_PALETTE;
+export type MascotPalette = typeof ADULT_PALETTE;
 
-export const LARVA_PALETTE: Palette = {
+export const LARVA_PALETTE: MascotPalette = {
   ...ADULT_PALETTE,
   skin: '#F9AE86',
   shade: '#EE9168',
   cheek: '#F7857E',
 };
 
-export const ELDER_PALETTE: Palette = {
+export const ELDER_PALETTE: MascotPalette = {
   skin: '#EC8655',
   shade: '#CF653F',
   belly: '#FDDDB0',

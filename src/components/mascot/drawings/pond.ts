@@ -1,7 +1,7 @@
 import type { Stage } from '../../../domain/streak/stage';
 import { LOTUS } from './ornaments';
 import { ART_COLORS } from './palette';
-import { describeEllipse, fillPath, strokePath, transformShapes, type Shape } from './shape';
+import { buildEllipsePath, fillPath, strokePath, transformShapes, type Shape } from './shape';
 
 /** The pond's viewBox, centred on the origin. */
 export const POND_WIDTH = 240;
@@ -16,11 +16,11 @@ export function drawPond(stage: Stage, waterColor: string, rippleColor: string):
   // The egg has its own leaf, and the hatchling swims.
   const hasLilyPad = stage !== 'egg' && stage !== 'hatchling';
   return [
-    fillPath(describeEllipse(0, 0, 118, 20), waterColor),
+    fillPath(buildEllipsePath(0, 0, 118, 20), waterColor),
     ...(hasLilyPad ? [LILY_PAD] : []),
     strokePath('M-98 3q6 4.5 20 7M72 10q14 -2 22 -6', rippleColor, 1.8),
     fillPath(
-      describeEllipse(-90, -6, 13, 3.6) + describeEllipse(92, -4, 14, 4),
+      buildEllipsePath(-90, -6, 13, 3.6) + buildEllipsePath(92, -4, 14, 4),
       ART_COLORS.paleLeaf,
     ),
     ...transformShapes('translate(92 -4) scale(.56)', LOTUS),

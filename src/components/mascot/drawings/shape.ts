@@ -26,7 +26,7 @@ export interface Layer {
   motion?: Motion;
 }
 
-export type Spot = [x: number, y: number, radius: number];
+export type Circle = [x: number, y: number, radius: number];
 
 export function fillPath(d: string, color: string): Shape {
   return { d, color };
@@ -36,14 +36,14 @@ export function strokePath(d: string, color: string, strokeWidth: number): Shape
   return { d, color, strokeWidth };
 }
 
-export function describeEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
+export function buildEllipsePath(x: number, y: number, radiusX: number, radiusY: number): string {
   const arc = `a${radiusX} ${radiusY} 0 1 0`;
   return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0Z`;
 }
 
-export function fillSpots(spots: Spot[], color: string): Shape {
+export function fillCircles(circles: Circle[], color: string): Shape {
   return fillPath(
-    spots.map(([x, y, radius]) => describeEllipse(x, y, radius, radius)).join(''),
+    circles.map(([x, y, radius]) => buildEllipsePath(x, y, radius, radius)).join(''),
     color,
   );
 }
@@ -61,7 +61,7 @@ export function mirrorShapes(shapes: Shape[]): Shape[] {
 }
 
 /** Returns `shapes` with their reflection in the y axis. */
-export function pairShapes(shapes: Shape[]): Shape[] {
+export function addMirroredShapes(shapes: Shape[]): Shape[] {
   return [...shapes, ...mirrorShapes(shapes)];
 }
 
