@@ -9,7 +9,7 @@ const MANAGED_RATE = -0.25;
 async function regradeToNeutral() {
   const phone = await createTestPhone();
   phone.runApp(MANAGED_APP, 5);
-  await phone.onboard();
+  await phone.completeOnboarding();
   await openAppGrades(phone);
   await pressButton(/^TikTok, Managed/);
   await pressRadio(/^Neutral,/);
@@ -21,7 +21,7 @@ async function regradeToNeutral() {
 async function listDeltasAfterUse(phone) {
   await runInBackground(phone, async () => {
     phone.runApp(MANAGED_APP, 5);
-    await phone.process();
+    await phone.processUsage();
   });
   return (await phone.listSamples()).map((sample) => sample.delta);
 }

@@ -39,7 +39,7 @@ it('check 8: 10 minutes in a managed app light the edge red for 3 seconds', asyn
 
 it('check 11: a small widget resized to large gains the sparkline and managed minutes, and links to Home', async () => {
   const phone = await createOutputPhone();
-  phone.rest(24 * 60);
+  phone.keepScreenOff(24 * 60);
   phone.runApp(MANAGED_APP, 48);
   await runWidgetTask(phone.services, SMALL_WIDGET);
   expect(readWidget(phone)).toMatchObject({ text: '83 Balanced', svgs: { length: 1 } });

@@ -5,7 +5,7 @@ async function createPhoneAt70() {
   const phone = await createTestPhone();
   phone.runApp(MANAGED_APP, 32.5);
   phone.runApp(ESSENTIAL_APP, 60.5);
-  await phone.onboard();
+  await phone.completeOnboarding();
   expect((await phone.loadReading()).balanceIndex).toBe(70);
   return phone;
 }
@@ -13,7 +13,7 @@ async function createPhoneAt70() {
 it('check 2: 30 minutes in a managed app lower the index by 9 and the reason names it', async () => {
   const phone = await createPhoneAt70();
   phone.runApp(MANAGED_APP, 30);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.loadReading()).toMatchObject({
     balanceIndex: 61,
@@ -25,8 +25,8 @@ it('check 3: music with the screen off adds no screen time and raises the index 
   const phone = await createPhoneAt70();
   const screenMinBefore = (await phone.loadReading()).today.screenMin;
   phone.resumeApp(MUSIC_APP);
-  phone.rest(60);
-  await phone.process();
+  phone.keepScreenOff(60);
+  await phone.processUsage();
 
   expect(await phone.loadReading()).toMatchObject({
     balanceIndex: 87,
@@ -37,7 +37,7 @@ it('check 3: music with the screen off adds no screen time and raises the index 
 it('check 4: 40 minutes in an essential app do not lower the index', async () => {
   const phone = await createPhoneAt70();
   phone.runApp(ESSENTIAL_APP, 40);
-  await phone.process();
+  await phone.processUsage();
 
   const values = (await phone.listSamples()).slice(-40).map((sample) => sample.value);
   expect(values).toEqual(Array(40).fill(70));
@@ -47,14 +47,14 @@ it("check 9: reprocessing at 05:00 leaves yesterday's summary unchanged", async 
   const phone = await createPhoneAt70();
   phone.turnScreenOff();
   phone.advanceTo('2027-01-04T23:50:00Z');
-  phone.unlock();
+  phone.unlockScreen();
   phone.runApp(MANAGED_APP, 11);
-  await phone.process();
+  await phone.processUsage();
   const [yesterday] = await phone.listDays();
 
   phone.turnScreenOff();
   phone.advanceTo('2027-01-05T05:00:00Z');
-  await phone.process();
+  await phone.processUsage();
 
   expect(yesterday).toMatchObject({ date: '2027-01-04', managedMin: 43, closed: true });
   expect((await phone.listDays())[0]).toEqual(yesterday);

@@ -22,8 +22,8 @@ const loadedLibraries: string[] = [];
 
 beforeAll(async () => {
   phone = await createTestPhone();
-  phone.rest(10);
-  await phone.onboard();
+  phone.keepScreenOff(10);
+  await phone.completeOnboarding();
   phone.runApp(MANAGED_APP, 30);
   mockNativeModules(phone);
   for (const name of UI_LIBRARIES) {

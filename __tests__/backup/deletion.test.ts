@@ -10,8 +10,8 @@ async function createPublishingPhone() {
   const phone = await createTestPhone();
   const { services } = phone;
   services.widgetHost.widgets = [{ widgetId: 1, widthDp: 320, heightDp: 220 }];
-  phone.unlock();
-  await phone.onboard({ managedMin: 5 });
+  phone.unlockScreen();
+  await phone.completeOnboarding({ managedMin: 5 });
   phone.runApp(MANAGED_APP, 30);
   await refreshUsage(services);
   await services.flagCache.saveFlags({ theme: 'dark', language: 'ko', onboarded: true });
@@ -79,17 +79,17 @@ describe('deleting all data', () => {
 describe('history that Android still holds does not return after a deletion', () => {
   async function createPhoneAfterDeletion() {
     const phone = await createPublishingPhone();
-    phone.rest(10);
+    phone.keepScreenOff(10);
     await deleteAllData(phone.services);
     phone.advanceMinutes(1);
     return phone;
   }
 
   async function listRecordedApps(phone: Awaited<ReturnType<typeof createPhoneAfterDeletion>>) {
-    await phone.onboard();
+    await phone.completeOnboarding();
     phone.advanceMinutes(1);
     phone.runApp(NEUTRAL_APP, 5);
-    await phone.process();
+    await phone.processUsage();
     return (await phone.listSessions()).map(({ packageId }) => packageId);
   }
 
@@ -114,8 +114,8 @@ describe('history that Android still holds does not return after a deletion', ()
 
   it('through a backup whose last run precedes that history', async () => {
     const oldPhone = await createTestPhone({ startTime: '2027-01-04T08:00:00Z' });
-    oldPhone.rest(30);
-    await oldPhone.onboard();
+    oldPhone.keepScreenOff(30);
+    await oldPhone.completeOnboarding();
     const phone = await createPhoneAfterDeletion();
     await importBytes(phone.services, await exportBytes(oldPhone.services));
 

@@ -7,7 +7,7 @@ it('keeps none of the rows that the phone had', async () => {
   const oldPhone = await createUsedPhone();
   const phone = await createTestPhone({ startTime: '2027-01-12T09:00:00Z' });
   phone.runApp(ESSENTIAL_APP, 10);
-  await phone.onboard();
+  await phone.completeOnboarding();
 
   await importBytes(phone.services, await exportBytes(oldPhone.services));
 
@@ -17,7 +17,7 @@ it('keeps none of the rows that the phone had', async () => {
 it('keeps an onboarded phone onboarded, with the restored onboarding date', async () => {
   const oldPhone = await createUsedPhone();
   const phone = await createNewPhone(oldPhone);
-  await phone.onboard();
+  await phone.completeOnboarding();
 
   await importBytes(phone.services, await exportBytes(oldPhone.services));
 
@@ -26,17 +26,17 @@ it('keeps an onboarded phone onboarded, with the restored onboarding date', asyn
 
 it('counts no minute twice when a backup returns to the phone that made it', async () => {
   const phone = await createTestPhone();
-  await phone.onboard();
+  await phone.completeOnboarding();
   phone.turnScreenOn();
   phone.resumeApp(MANAGED_APP);
   phone.advanceMinutes(10);
-  await phone.process();
+  await phone.processUsage();
   const bytes = await exportBytes(phone.services);
   phone.advanceMinutes(20);
 
   await importBytes(phone.services, bytes);
   phone.advanceMinutes(5);
-  await phone.process();
+  await phone.processUsage();
 
   expect((await phone.loadReading()).today.managedMin).toBe(15);
 });
@@ -60,12 +60,12 @@ it('closes the last day of an old backup and keeps its streak', async () => {
 it('tracks from now after a backup dated in the future', async () => {
   const oldPhone = await createUsedPhone();
   const phone = await createTestPhone({ startTime: '2026-06-01T09:00:00Z' });
-  await phone.onboard();
+  await phone.completeOnboarding();
 
   await importBytes(phone.services, await exportBytes(oldPhone.services));
   phone.advanceMinutes(1);
   phone.runApp(MANAGED_APP, 15);
-  await phone.process();
+  await phone.processUsage();
 
   expect((await phone.loadReading()).today).toMatchObject({ date: '2026-06-01', managedMin: 15 });
 });

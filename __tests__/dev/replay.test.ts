@@ -47,9 +47,9 @@ it('names the package of an unknown grade', () => {
 it('follows the streak through a shield and a reset', async () => {
   const phone = await createTestPhone({ startTime: '2027-01-04T00:00:00Z' });
   for (const managedMinutes of [...Array(7).fill(10), 130, 130, 10, 10]) {
-    phone.rest(600);
+    phone.keepScreenOff(600);
     phone.runApp(MANAGED_APP, managedMinutes);
-    phone.rest(840 - managedMinutes);
+    phone.keepScreenOff(840 - managedMinutes);
   }
 
   const { days, streak } = await replayTrace(phone.services.usageSource.events, {

@@ -15,8 +15,8 @@ type Action = (services: Services) => Promise<unknown>;
 /** Returns a phone whose next run posts a goal notice and shows the edge light. */
 async function createPhoneWithPendingRun(beforeStatement: () => void) {
   const phone = await createTestPhone();
-  phone.unlock();
-  await phone.onboard({ managedMin: 5, edgeLightMin: 10 });
+  phone.unlockScreen();
+  await phone.completeOnboarding({ managedMin: 5, edgeLightMin: 10 });
   phone.resumeApp(MANAGED_APP);
   phone.advanceMinutes(10);
   const driver = interceptStatements(phone.services.driver, beforeStatement);
@@ -79,7 +79,7 @@ describe('a background run ends in a serial result, at whichever statement it me
   it('an import', async () => {
     const oldPhone = await createTestPhone({ startTime: '2027-01-04T07:00:00Z' });
     oldPhone.runApp(NEUTRAL_APP, 20);
-    await oldPhone.onboard();
+    await oldPhone.completeOnboarding();
     const contents = await openBytes(oldPhone.services, await exportBytes(oldPhone.services));
 
     await expectSerialResult(async (services) => {

@@ -12,12 +12,12 @@ import { interceptStatements } from '../support/interceptStatements';
 /** Returns a phone with 40 minutes of history, at 23:00 on Sunday. */
 async function createSmallPhone() {
   const phone = await createTestPhone({ startTime: '2027-01-10T22:20:00Z' });
-  phone.unlock();
-  await phone.onboard();
+  phone.unlockScreen();
+  await phone.completeOnboarding();
   phone.runApp(MANAGED_APP, 30);
-  phone.rest(10);
-  await phone.process();
-  phone.unlock();
+  phone.keepScreenOff(10);
+  await phone.processUsage();
+  phone.unlockScreen();
   phone.runApp(MANAGED_APP, 10);
   return phone;
 }
@@ -76,7 +76,7 @@ describe('a failure at any SQL statement changes nothing, and a retry reaches th
 
   it('in a day close with a weekly report', async () => {
     const phone = await createSmallPhone();
-    phone.rest(60);
+    phone.keepScreenOff(60);
 
     await failEveryStatement(phone, processUsage);
 

@@ -16,7 +16,7 @@ it.each([
   const phone = await createTestPhone();
   phone.services.appCatalog.apps.push({ packageId: 'app', label: 'App', ...testCase });
   phone.runApp('app', 5);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toMatchObject([{ grade: testCase.expectedGrade }]);
 });
@@ -24,7 +24,7 @@ it.each([
 it('grades Dorong itself as essential', async () => {
   const phone = await createTestPhone();
   phone.runApp(phone.services.deviceInfo.applicationId, 5);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toMatchObject([{ grade: 'essential' }]);
 });
@@ -33,7 +33,7 @@ it('records no session for an unlisted launcher', async () => {
   const phone = await createTestPhone();
   phone.services.appCatalog.launcherPackageIds.push('example.launcher');
   phone.runApp('example.launcher', 5);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toEqual([]);
 });
@@ -42,7 +42,7 @@ it("records Android's Settings app although it answers the HOME intent", async (
   const phone = await createTestPhone();
   phone.services.appCatalog.launcherPackageIds.push('com.android.settings');
   phone.runApp('com.android.settings', 5);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toMatchObject([{ grade: 'essential' }]);
 });
@@ -54,7 +54,7 @@ it('ends the running session at a grade change', async () => {
   await changeAppGrade(phone.services, MANAGED_APP, 'neutral');
   for (let runCount = 0; runCount < 5; runCount += 1) {
     phone.advanceMinutes(1);
-    await phone.process();
+    await phone.processUsage();
   }
 
   const sessions = await phone.listSessions();
@@ -68,12 +68,12 @@ it('ends the running session at a grade change', async () => {
 
 it('keeps the grade of a session that is still provisional', async () => {
   const phone = await createTestPhone();
-  phone.rest(10);
+  phone.keepScreenOff(10);
   phone.runApp(MANAGED_APP, 0.5);
   phone.advanceMinutes(0.25);
   await changeAppGrade(phone.services, MANAGED_APP, 'essential');
   phone.advanceMinutes(5);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toMatchObject([{ grade: 'managed' }]);
 });

@@ -42,14 +42,14 @@ const stepsArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 80 })
 
 async function runSteps(steps, { runsOften = false } = {}) {
   const phone = await createTestPhone({ startTime: START_TIME });
-  await phone.onboard();
+  await phone.completeOnboarding();
   for (const { waitMs, eventType, packageId, className, runsBeforeEvent } of steps) {
     phone.advanceMinutes(waitMs / MINUTE_MS);
-    if (runsOften && runsBeforeEvent) await phone.process();
+    if (runsOften && runsBeforeEvent) await phone.processUsage();
     phone.logEvent(eventType, packageId, className);
   }
   phone.advanceMinutes(3);
-  await phone.process();
+  await phone.processUsage();
   return phone;
 }
 
@@ -88,12 +88,12 @@ it('never lowers the index during essential use or rest', async () => {
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, fc.nat(1500), async (steps, essentialMinutes) => {
       const phone = await runSteps(steps);
-      phone.rest(1);
-      await phone.process();
+      phone.keepScreenOff(1);
+      await phone.processUsage();
       const sampleCount = (await phone.listSamples()).length;
       phone.runApp(ESSENTIAL_APP, essentialMinutes);
-      phone.rest(120);
-      await phone.process();
+      phone.keepScreenOff(120);
+      await phone.processUsage();
 
       const values = (await phone.listSamples()).slice(sampleCount).map(({ value }) => value);
       expect(values).toEqual([...values].sort((first, second) => first - second));
@@ -119,9 +119,9 @@ it('reports no total above the elapsed time', async () => {
 
 it('serialises runs that start together', async () => {
   const phone = await createTestPhone();
-  phone.unlock();
+  phone.unlockScreen();
   phone.runApp(MANAGED_APP, 30);
-  await Promise.all([phone.process(), phone.process(), phone.process()]);
+  await Promise.all([phone.processUsage(), phone.processUsage(), phone.processUsage()]);
 
   expect(await phone.listDays()).toMatchObject([{ screenMin: 30, unlocks: 1 }]);
 });

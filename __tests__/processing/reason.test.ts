@@ -9,14 +9,14 @@ import {
 async function loadReadingAfter(script: (phone: TestPhone) => void) {
   const phone = await createTestPhone();
   script(phone);
-  await phone.process();
+  await phone.processUsage();
   return phone.loadReading();
 }
 
 it('names rest when it outweighs use', async () => {
   const { reason, hourChange } = await loadReadingAfter((phone) => {
     phone.runApp(MANAGED_APP, 75);
-    phone.rest(45);
+    phone.keepScreenOff(45);
   });
 
   expect(reason).toEqual({ kind: 'rest', minutes: 45, isContinuous: true, change: 11 });
@@ -26,7 +26,7 @@ it('names rest when it outweighs use', async () => {
 it('names a managed session of half the hour although rest added more', async () => {
   const { reason } = await loadReadingAfter((phone) => {
     phone.runApp(MANAGED_APP, 150.3);
-    phone.rest(90);
+    phone.keepScreenOff(90);
     phone.runApp(MANAGED_APP, 30);
   });
 
@@ -56,7 +56,7 @@ it('sums several sessions of one app without calling them continuous', async () 
 
 it('does not credit rest that was clamped at 99', async () => {
   const { reason } = await loadReadingAfter((phone) => {
-    phone.rest(300);
+    phone.keepScreenOff(300);
     phone.runApp(NEUTRAL_APP, 10);
   });
 
@@ -65,9 +65,9 @@ it('does not credit rest that was clamped at 99', async () => {
 
 it("gives today's longest rest at 99", async () => {
   const { reason, recovery } = await loadReadingAfter((phone) => {
-    phone.rest(200);
+    phone.keepScreenOff(200);
     phone.runApp(NEUTRAL_APP, 5);
-    phone.rest(30);
+    phone.keepScreenOff(30);
   });
 
   expect(reason).toEqual({ kind: 'fullyRested', longestRestMin: 200 });
@@ -75,7 +75,7 @@ it("gives today's longest rest at 99", async () => {
 });
 
 it("counts today's longest rest from midnight", async () => {
-  const { reason } = await loadReadingAfter((phone) => phone.rest(22 * 60));
+  const { reason } = await loadReadingAfter((phone) => phone.keepScreenOff(22 * 60));
 
   expect(reason).toEqual({ kind: 'fullyRested', longestRestMin: 7 * 60 });
 });
@@ -85,7 +85,7 @@ it.each([100, 101, 102, 103, 104])(
   async (useMinutes) => {
     const { reason, hourChange } = await loadReadingAfter((phone) => {
       phone.runApp(MANAGED_APP, useMinutes);
-      phone.rest(60);
+      phone.keepScreenOff(60);
     });
 
     expect(reason).toMatchObject({ kind: 'rest', change: hourChange });
@@ -100,7 +100,7 @@ it('is steady exactly while a short session leaves the index unchanged', async (
 
   for (let minuteCount = 1; minuteCount <= 15; minuteCount += 1) {
     phone.advanceMinutes(1);
-    await phone.process();
+    await phone.processUsage();
     const { reason, hourChange } = await phone.loadReading();
     expect(reason).toMatchObject(hourChange === 0 ? { kind: 'steady' } : { change: hourChange });
   }
@@ -138,7 +138,7 @@ it('gives no figure when the change rounds to zero', async () => {
 });
 
 it('counts the running rest in the recovery estimate', async () => {
-  const { recovery } = await loadReadingAfter((phone) => phone.rest(30));
+  const { recovery } = await loadReadingAfter((phone) => phone.keepScreenOff(30));
 
   expect(recovery).toEqual({ minutes: 29, targetIndex: 96 });
 });

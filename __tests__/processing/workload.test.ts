@@ -15,7 +15,7 @@ async function createGeneratedPhone(dayCount: number, eventsPerDay: number) {
   const { clock: timeZone, usageSource } = phone.services;
   const options = { seed: 1, timeZone, firstDate: START_DATE, apps: createSampleApps() };
   usageSource.addEvents(generateUsageEvents({ ...options, dayCount, eventsPerDay }));
-  await phone.onboard();
+  await phone.completeOnboarding();
   return phone;
 }
 

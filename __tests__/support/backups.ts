@@ -10,25 +10,25 @@ export const PASSWORD = 'test1234';
 export async function createUsedPhone() {
   const phone = await createTestPhone({ startTime: '2027-01-09T22:00:00Z' });
   const { services } = phone;
-  phone.unlock();
+  phone.unlockScreen();
   phone.runApp(NEUTRAL_APP, 5);
-  await phone.onboard({ floor: 25, unlocks: 1 });
+  await phone.completeOnboarding({ floor: 25, unlocks: 1 });
   await changeAppGrade(services, NEUTRAL_APP, 'essential');
   await updateSettings(services, { theme: 'dark' });
 
   services.permissions.setGranted('usageAccess', false);
-  phone.rest(10);
-  await phone.process();
+  phone.keepScreenOff(10);
+  await phone.processUsage();
   services.permissions.setGranted('usageAccess', true);
-  await phone.process();
+  await phone.processUsage();
 
   phone.advanceTo('2027-01-11T09:00:00Z');
   for (const packageId of [MANAGED_APP, NEUTRAL_APP]) {
-    phone.unlock();
+    phone.unlockScreen();
     phone.runApp(packageId, 25);
-    phone.rest(5);
+    phone.keepScreenOff(5);
   }
-  await phone.process();
+  await phone.processUsage();
   await services.database.write((sql) =>
     sql.execute("INSERT OR REPLACE INTO goal_notices VALUES ('2027-01-11', 'unlocks')"),
   );

@@ -12,7 +12,7 @@ export async function createOutputPhone(
   const phone = await createTestPhone(options);
   const { services } = phone;
   phone.turnScreenOn();
-  await phone.onboard(goals);
+  await phone.completeOnboarding(goals);
   await handleServiceTask(services);
 
   const glowTimesMs: number[] = [];
@@ -29,8 +29,8 @@ export async function createOutputPhone(
       runScheduledTasks(services, services.clock.getNowMs() + minutes * MINUTE_MS, 'on'),
     repeatUnlock(unlockCount: number) {
       for (let unlockIndex = 0; unlockIndex < unlockCount; unlockIndex += 1) {
-        phone.rest(0.5);
-        phone.unlock();
+        phone.keepScreenOff(0.5);
+        phone.unlockScreen();
         phone.advanceMinutes(0.5);
       }
     },

@@ -34,7 +34,7 @@ export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
 /**
  * Returns fake services on real SQL, with methods that script a phone's use. Scripting writes
- * Android's events and moves the clock; only `process` and `onboard` run the app's processing.
+ * Android's events and moves the clock; only `processUsage` and `completeOnboarding` process.
  * The default start is a Monday.
  */
 export async function createTestPhone({
@@ -70,7 +70,7 @@ export async function createTestPhone({
       phone.logEvent(EventType.KEYGUARD_SHOWN);
       phone.logEvent(EventType.SCREEN_NON_INTERACTIVE);
     },
-    unlock() {
+    unlockScreen() {
       phone.turnScreenOn();
       phone.logEvent(EventType.KEYGUARD_HIDDEN);
     },
@@ -87,13 +87,13 @@ export async function createTestPhone({
       phone.pauseApp(packageId);
     },
     /** Turns the screen off and leaves it off. */
-    rest(minutes: number) {
+    keepScreenOff(minutes: number) {
       phone.turnScreenOff();
       phone.advanceMinutes(minutes);
     },
 
-    process: () => processUsage(services),
-    onboard: (goals: Partial<GoalValues> = {}) =>
+    processUsage: () => processUsage(services),
+    completeOnboarding: (goals: Partial<GoalValues> = {}) =>
       completeOnboarding(services, { ...DEFAULT_GOALS, ...goals }),
 
     loadState: () => database.read(loadAppState),
@@ -111,7 +111,7 @@ export async function createTestPhone({
 /** Returns a phone that was onboarded, with the screen off, at `startTime`. */
 export async function createRestingPhone(startTime = '2027-01-04T00:00:00Z', timeZoneName = 'UTC') {
   const phone = await createTestPhone({ startTime, timeZoneName });
-  await phone.onboard();
+  await phone.completeOnboarding();
   phone.turnScreenOff();
   return phone;
 }

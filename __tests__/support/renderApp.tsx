@@ -8,7 +8,7 @@ export async function flushApp() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 }
 
-/** Mounts the whole app on `phone`. It opens on Home after `phone.onboard()`. */
+/** Mounts the whole app on `phone`. It opens on Home after `phone.completeOnboarding()`. */
 export async function renderApp({ services }: Pick<TestPhone, 'services'>) {
   render(<App services={services} />);
   await flushApp();

@@ -3,7 +3,7 @@ import { createTestPhone, type TestPhone } from './createTestPhone';
 
 export async function createPhoneWithScreenOn(startTime = '2027-01-04T10:00:00Z') {
   const phone = await createTestPhone({ startTime });
-  await phone.onboard();
+  await phone.completeOnboarding();
   phone.turnScreenOn();
   return phone;
 }

@@ -11,9 +11,9 @@ const PLOT_WIDTH = 1440;
 /** Rests from Monday 09:00, and uses the managed app on Tuesday from 09:00 to 10:00. */
 async function createPhone() {
   const phone = await createTestPhone();
-  phone.rest(1440);
+  phone.keepScreenOff(1440);
   phone.runApp(MANAGED_APP, 60);
-  await phone.onboard();
+  await phone.completeOnboarding();
   return phone;
 }
 

@@ -134,7 +134,7 @@ describe('listLargestChanges', () => {
   async function listChanges(script) {
     const phone = await createTestPhone();
     script(phone);
-    await phone.process();
+    await phone.processUsage();
     const { timeline } = await phone.services.database.read(loadIndexDetail);
     const { drops, rises } = listLargestChanges(timeline);
     return { drops: drops.map(({ change }) => change), rises: rises.map(({ change }) => change) };
@@ -150,7 +150,7 @@ describe('listLargestChanges', () => {
   });
 
   it('counts a rest only until the index reaches 99', async () => {
-    const { rises } = await listChanges((phone) => phone.rest(480));
+    const { rises } = await listChanges((phone) => phone.keepScreenOff(480));
     expect(rises).toEqual([19]);
   });
 
@@ -160,8 +160,8 @@ describe('listLargestChanges', () => {
       const phone = await createTestPhone();
       phone.runApp(MANAGED_APP, useMinutes);
       phone.runApp(ESSENTIAL_APP, 20);
-      phone.rest(45);
-      await phone.process();
+      phone.keepScreenOff(45);
+      await phone.processUsage();
       const { timeline } = await phone.services.database.read(loadIndexDetail);
 
       const [{ change }] = listLargestChanges(timeline).rises;
@@ -174,7 +174,7 @@ describe('listLargestChanges', () => {
     const { drops } = await listChanges((phone) => {
       for (const minutes of [4, 8, 12, 16, 20, 25]) {
         phone.runApp(MANAGED_APP, minutes);
-        phone.rest(1);
+        phone.keepScreenOff(1);
       }
     });
     expect(drops).toEqual([-7, -5, -4, -3, -2]);

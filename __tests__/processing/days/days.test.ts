@@ -15,10 +15,10 @@ import {
 
 /** Scripts 24 hours with one session, which starts after eight hours of rest. */
 function simulateDay(phone: TestPhone, minutes: number, packageId = MANAGED_APP) {
-  phone.rest(480);
-  phone.unlock();
+  phone.keepScreenOff(480);
+  phone.unlockScreen();
   phone.runApp(packageId, minutes);
-  phone.rest(MINUTES_PER_DAY - 480 - minutes);
+  phone.keepScreenOff(MINUTES_PER_DAY - 480 - minutes);
 }
 
 const listStatuses = async (phone: TestPhone) => (await phone.listDays()).map((day) => day.status);
@@ -31,8 +31,8 @@ describe('day close', () => {
     const phone = await createRestingPhone();
     [10, 20, 30].forEach((minutes) => simulateDay(phone, minutes));
     phone.advanceMinutes(600);
-    await phone.process();
-    await phone.process();
+    await phone.processUsage();
+    await phone.processUsage();
 
     expect(await phone.listDays()).toMatchObject([
       { date: '2027-01-04', managedMin: 10, closed: true },
@@ -60,7 +60,7 @@ describe('day close', () => {
     const phone = await createRestingPhone();
     simulateDay(phone, 1);
     simulateDay(phone, testCase.managedMinutes);
-    await phone.process();
+    await phone.processUsage();
 
     expect((await listStatuses(phone))[1]).toBe(testCase.expectedStatus);
   });
@@ -68,7 +68,7 @@ describe('day close', () => {
   it('leaves the onboarding day unrated when it breaks a goal', async () => {
     const phone = await createRestingPhone();
     simulateDay(phone, 200);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listStatuses(phone)).toEqual(['unrated']);
   });
@@ -84,7 +84,7 @@ describe('day close', () => {
   it('spends a shield on the first miss and resets the streak on the second', async () => {
     const phone = await createRestingPhone();
     [...Array(7).fill(10), 200, 200].forEach((minutes) => simulateDay(phone, minutes));
-    await phone.process();
+    await phone.processUsage();
 
     expect((await listStatuses(phone)).slice(6)).toEqual(['met', 'shielded', 'missed']);
     expect((await phone.loadState()).streak).toMatchObject({ current: 0, best: 7, shields: 0 });
@@ -93,8 +93,8 @@ describe('day close', () => {
   it('stores the index that the day started with', async () => {
     const phone = await createTestPhone({ startTime: '2027-01-04T21:00:00Z' });
     phone.runApp(MANAGED_APP, 180);
-    phone.rest(60);
-    await phone.onboard();
+    phone.keepScreenOff(60);
+    await phone.completeOnboarding();
 
     expect((await phone.loadReading()).today.startIndex).toBe(11);
   });
@@ -108,7 +108,7 @@ describe('weekly reports', () => {
     Array(7)
       .fill(5)
       .forEach((minutes) => simulateDay(phone, minutes, ESSENTIAL_APP));
-    await phone.process();
+    await phone.processUsage();
 
     const [firstWeek, secondWeek] = await listReports(phone);
     expect(firstWeek).toMatchObject({
@@ -131,7 +131,7 @@ describe('weekly reports', () => {
   it('waits for Monday', async () => {
     const phone = await createRestingPhone();
     phone.advanceTo('2027-01-10T23:59:59Z');
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listReports(phone)).toEqual([]);
   });
@@ -139,15 +139,15 @@ describe('weekly reports', () => {
   it('counts the days of a partial week', async () => {
     const phone = await createRestingPhone('2027-01-08T12:00:00Z');
     phone.advanceTo('2027-01-11T00:00:00Z');
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listReports(phone)).toMatchObject([{ weekStart: '2027-01-04', dayCount: 3 }]);
   });
 
   it('skips a week that ended before onboarding', async () => {
     const phone = await createTestPhone();
-    phone.rest(8 * MINUTES_PER_DAY);
-    await phone.onboard();
+    phone.keepScreenOff(8 * MINUTES_PER_DAY);
+    await phone.completeOnboarding();
 
     expect(await listReports(phone)).toEqual([]);
   });
@@ -155,11 +155,11 @@ describe('weekly reports', () => {
   it('skips a week without data', async () => {
     const phone = await createRestingPhone();
     simulateDay(phone, 10);
-    await phone.process();
+    await phone.processUsage();
     phone.services.permissions.setGranted('usageAccess', false);
     for (const isoTime of ['2027-01-13T00:00:00Z', '2027-01-20T00:00:00Z']) {
       phone.advanceTo(isoTime);
-      await phone.process();
+      await phone.processUsage();
     }
 
     expect(await listReports(phone)).toMatchObject([{ weekStart: '2027-01-04' }]);
@@ -172,7 +172,7 @@ describe('retention', () => {
     Array(40)
       .fill(10)
       .forEach((minutes) => simulateDay(phone, minutes));
-    await phone.process();
+    await phone.processUsage();
 
     expect(await phone.listSessions()).toHaveLength(35);
     expect(await phone.listSamples()).toHaveLength(35 * MINUTES_PER_DAY);

@@ -89,7 +89,7 @@ it('cancels the scheduled run when the screen turns off', async () => {
   const phone = await startSession();
   await phone.runTasksForMinutes(4);
   expect(phone.services.statusService.scheduledDelayMs).toBe(6 * MINUTE_MS);
-  phone.rest(1);
+  phone.keepScreenOff(1);
   await phone.runTask();
   expect(phone.services.statusService.scheduledDelayMs).toBeNull();
 });

@@ -62,7 +62,7 @@ it('neither repeats nor dismisses the notice after a restart', async () => {
 it('posts again on the next day', async () => {
   const phone = await createPhoneOverLimit();
   await phone.runTask();
-  phone.rest(8 * 60);
+  phone.keepScreenOff(8 * 60);
   phone.repeatUnlock(2);
   await phone.runTask();
   expect(listTitles(phone)).toHaveLength(2);
@@ -71,15 +71,15 @@ it('posts again on the next day', async () => {
 
 it('posts nothing for a past day that a catch-up finds', async () => {
   const phone = await createPhoneOverLimit();
-  phone.rest(8 * 60);
+  phone.keepScreenOff(8 * 60);
   await phone.runTask();
   expect(listTitles(phone)).toEqual([]);
 });
 
 it('posts nothing from stored totals of a day that has ended', async () => {
   const phone = await createPhoneOverLimit();
-  await phone.process();
-  phone.rest(8 * 60);
+  await phone.processUsage();
+  phone.keepScreenOff(8 * 60);
   await publishStatus(phone.services);
   expect(listTitles(phone)).toEqual([]);
 });
@@ -95,14 +95,14 @@ it('posts nothing for an index that was under the floor at midnight', async () =
 it('posts nothing for a limit that was passed before onboarding', async () => {
   const phone = await createTestPhone();
   phone.runApp(MANAGED_APP, 30);
-  await phone.onboard({ managedMin: 5 });
+  await phone.completeOnboarding({ managedMin: 5 });
   await handleServiceTask(phone.services);
   expect(listTitles(phone)).toEqual([]);
 });
 
 it('posts nothing for a limit that was passed before a restore', async () => {
   const phone = await createPhoneOverLimit();
-  await phone.process();
+  await phone.processUsage();
   await phone.services.database.write((sql) => resumeAfterRestore(sql, phone.services.clock));
   await publishStatus(phone.services);
   expect(listTitles(phone)).toEqual([]);

@@ -5,8 +5,8 @@ import { ESSENTIAL_APP, MANAGED_APP } from '../../support/createTestPhone';
 
 async function createPhoneAfterSession() {
   const phone = await createOutputPhone();
-  phone.rest(24 * 60);
-  phone.unlock();
+  phone.keepScreenOff(24 * 60);
+  phone.unlockScreen();
   phone.runApp(MANAGED_APP, 48);
   await phone.runTask();
   return phone;

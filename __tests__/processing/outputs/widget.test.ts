@@ -11,7 +11,7 @@ import { readWidget } from '../../support/readWidget';
 async function createPhoneWithWidget(widget = MEDIUM_WIDGET, goals = {}, appLabel = 'TikTok') {
   const phone = await createOutputPhone(goals);
   phone.services.appCatalog.apps[0]!.label = appLabel;
-  phone.rest(24 * 60);
+  phone.keepScreenOff(24 * 60);
   phone.runApp(MANAGED_APP, 48);
   await runWidgetTask(phone.services, widget);
   return phone;
@@ -91,7 +91,7 @@ describe('states', () => {
 
   it('says that the index is building', async () => {
     const phone = await createOutputPhone();
-    phone.rest(6 * 60);
+    phone.keepScreenOff(6 * 60);
     await runWidgetTask(phone.services, MEDIUM_WIDGET);
     expect(readWidget(phone).text).toContain('99 Building · 6 h of data');
   });

@@ -11,7 +11,7 @@ describe('checks and unlocks', () => {
     const phone = await createPhoneWithScreenOn();
     phone.runApp(NEUTRAL_APP, seconds / 60);
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect((await phone.loadReading()).today.checks).toBe(expectedChecks);
   });
@@ -21,7 +21,7 @@ describe('checks and unlocks', () => {
     phone.advanceMinutes(5);
     phone.resumeApp(NEUTRAL_APP);
     phone.advanceMinutes(0.5);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await phone.listSessions()).toMatchObject([{ isCheck: false }]);
   });
@@ -29,12 +29,12 @@ describe('checks and unlocks', () => {
   it('counts three unlocks once, however often it processes', async () => {
     const phone = await createPhoneWithScreenOn();
     for (let unlockCount = 0; unlockCount < 3; unlockCount += 1) {
-      phone.rest(1);
-      phone.unlock();
+      phone.keepScreenOff(1);
+      phone.unlockScreen();
     }
     for (let runCount = 0; runCount < 3; runCount += 1) {
       phone.advanceMinutes(1);
-      await phone.process();
+      await phone.processUsage();
     }
 
     expect((await phone.loadReading()).today.unlocks).toBe(3);
@@ -42,10 +42,10 @@ describe('checks and unlocks', () => {
 
   it('counts no unlock for an app shown over the lock screen', async () => {
     const phone = await createPhoneWithScreenOn();
-    phone.rest(1);
+    phone.keepScreenOff(1);
     phone.runApp(NEUTRAL_APP, 2);
-    phone.rest(1);
-    await phone.process();
+    phone.keepScreenOff(1);
+    await phone.processUsage();
 
     expect((await phone.loadReading()).today.unlocks).toBe(0);
   });
@@ -58,7 +58,7 @@ describe('checks and unlocks', () => {
     phone.runApp(LAUNCHER_PACKAGE_ID, 1);
     phone.logEvent(EventType.SCREEN_NON_INTERACTIVE);
     phone.advanceMinutes(1);
-    await phone.process();
+    await phone.processUsage();
 
     expect((await phone.loadReading()).today.unlocks).toBe(1);
   });

@@ -12,19 +12,19 @@ const YEAR_MS = 365 * DAY_MS;
 /** Returns a phone with three closed days, at noon on Thursday 7 January, screen off. */
 async function createPhoneWithHistory() {
   const phone = await createTestPhone({ startTime: '2027-01-04T00:00:00Z' });
-  await phone.onboard();
+  await phone.completeOnboarding();
   for (let dayIndex = 0; dayIndex < 7; dayIndex += 1) {
-    phone.rest(660);
+    phone.keepScreenOff(660);
     phone.runApp(MANAGED_APP, 20);
-    phone.rest(40);
+    phone.keepScreenOff(40);
   }
-  await phone.process();
+  await phone.processUsage();
   return phone;
 }
 
 async function shiftClockAndProcess(phone: TestPhone, deltaMs: number) {
   phone.shiftClock(deltaMs);
-  await phone.process();
+  await phone.processUsage();
 }
 
 const listDayHours = async (phone: TestPhone) =>
@@ -40,8 +40,8 @@ describe.each([
     const phone = await createPhoneWithHistory();
     const closedDays = await phone.listClosedDays();
     await shiftClockAndProcess(phone, deltaMs);
-    phone.rest(2 * 24 * 60);
-    await phone.process();
+    phone.keepScreenOff(2 * 24 * 60);
+    await phone.processUsage();
 
     expect(await phone.listDays()).toEqual(expect.arrayContaining(closedDays));
   });
@@ -51,7 +51,7 @@ describe.each([
     await shiftClockAndProcess(phone, deltaMs);
     phone.advanceMinutes(1);
     phone.runApp(MANAGED_APP, 15);
-    await phone.process();
+    await phone.processUsage();
 
     expect((await phone.loadReading()).today.managedMin).toBe(15);
   });
@@ -69,7 +69,7 @@ describe.each([
     phone.advanceMinutes(10);
     await shiftClockAndProcess(phone, -deltaMs);
     phone.advanceTo('2027-01-10T01:00:00Z');
-    await phone.process();
+    await phone.processUsage();
 
     expect((await phone.listClosedDays()).at(-1)).toMatchObject({
       date: '2027-01-09',
@@ -84,10 +84,10 @@ it('keeps the running session through a clock correction of two seconds', async 
   phone.turnScreenOn();
   phone.resumeApp(MANAGED_APP);
   phone.advanceMinutes(10);
-  await phone.onboard();
+  await phone.completeOnboarding();
   await shiftClockAndProcess(phone, 2000);
   phone.advanceMinutes(10);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toHaveLength(1);
 });
@@ -97,7 +97,7 @@ it('erases no history when days close under a clock that is a year ahead', async
   const sessions = await phone.listSessions();
   await shiftClockAndProcess(phone, YEAR_MS);
   phone.advanceMinutes(2 * 24 * 60);
-  await phone.process();
+  await phone.processUsage();
 
   expect(await phone.listSessions()).toEqual(sessions);
 });
@@ -111,11 +111,11 @@ it("drops only the open day's data after now when the clock moves back", async (
 
 it('rates days after onboarding took place under a clock that was a year ahead', async () => {
   const phone = await createTestPhone();
-  phone.rest(10);
-  await phone.onboard();
+  phone.keepScreenOff(10);
+  await phone.completeOnboarding();
   await shiftClockAndProcess(phone, -YEAR_MS);
   phone.advanceMinutes(2 * 24 * 60);
-  await phone.process();
+  await phone.processUsage();
 
   expect((await phone.loadState()).streak.current).toBe(2);
 });
@@ -137,8 +137,8 @@ it('counts no more use than took place under any sequence of clock changes', asy
         const closedDays = await phone.listClosedDays();
         await shiftClockAndProcess(phone, deltaMs);
         phone.runApp(MANAGED_APP, useMinutes);
-        phone.rest(restMinutes);
-        await phone.process();
+        phone.keepScreenOff(restMinutes);
+        await phone.processUsage();
         expect(await phone.listDays()).toEqual(expect.arrayContaining(closedDays));
       }
 
@@ -160,7 +160,7 @@ describe('time zones', () => {
   ])('gives a daylight-saving day its length: $expectedDay', async ({ startTime, expectedDay }) => {
     const phone = await createRestingPhone(startTime, 'Europe/Berlin');
     phone.advanceMinutes(26 * 60);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listDayHours(phone)).toEqual([expectedDay]);
   });
@@ -168,11 +168,11 @@ describe('time zones', () => {
   it('closes no date twice and spends no shield after travel west', async () => {
     const phone = await createRestingPhone('2027-01-03T15:00:00Z', 'Asia/Seoul');
     phone.advanceTo('2027-01-10T15:30:00Z');
-    await phone.process();
+    await phone.processUsage();
     phone.services.clock.setTimeZone('America/Los_Angeles');
     phone.runApp(MANAGED_APP, 130);
-    phone.rest(48 * 60);
-    await phone.process();
+    phone.keepScreenOff(48 * 60);
+    await phone.processUsage();
 
     expect((await listDayHours(phone)).slice(-2)).toEqual([
       ['2027-01-10', 24],
@@ -185,10 +185,10 @@ describe('time zones', () => {
     const phone = await createRestingPhone('2027-01-04T08:00:00Z', 'America/Los_Angeles');
     phone.advanceTo('2027-01-04T14:00:00Z');
     phone.runApp(MANAGED_APP, 180);
-    await phone.process();
+    await phone.processUsage();
     phone.services.clock.setTimeZone('Asia/Seoul');
-    phone.rest(60);
-    await phone.process();
+    phone.keepScreenOff(60);
+    await phone.processUsage();
 
     expect(await phone.listDays()).toMatchObject([
       { date: '2027-01-04', managedMin: 60, sampleCount: 420 },

@@ -13,15 +13,15 @@ const loadGaps = (phone: TestPhone) =>
 /** Returns a phone whose last run was at 09:10, after 10 minutes in a managed app. */
 async function createTrackedPhone() {
   const phone = await createTestPhone();
-  await phone.onboard();
+  await phone.completeOnboarding();
   phone.runApp(MANAGED_APP, 10);
-  await phone.process();
+  await phone.processUsage();
   return phone;
 }
 
 async function runWithAccess(phone: TestPhone, hasAccess: boolean) {
   phone.services.permissions.setGranted('usageAccess', hasAccess);
-  await phone.process();
+  await phone.processUsage();
 }
 
 describe('revoked access', () => {
@@ -64,15 +64,15 @@ describe('revoked access', () => {
     phone.advanceMinutes(10);
     await runWithAccess(phone, true);
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect((await phone.loadReading()).today.screenMin).toBe(15);
   });
 
   it('leaves the days without data unsummarised and the streak unchanged', async () => {
     const phone = await createTrackedPhone();
-    phone.rest(2 * 24 * 60);
-    await phone.process();
+    phone.keepScreenOff(2 * 24 * 60);
+    await phone.processUsage();
     const { streak } = await phone.loadState();
     phone.advanceTo('2027-01-09T20:00:00Z');
     await runWithAccess(phone, false);
@@ -97,8 +97,8 @@ describe("Android's history", () => {
   it('is imported whole at the first launch', async () => {
     const phone = await createTestPhone();
     phone.runApp(MANAGED_APP, 30);
-    phone.rest(3 * 24 * 60);
-    await phone.onboard();
+    phone.keepScreenOff(3 * 24 * 60);
+    await phone.completeOnboarding();
 
     expect((await phone.listDays()).map((day) => day.status)).toEqual([
       'unrated',
@@ -111,8 +111,8 @@ describe("Android's history", () => {
 
   it('leaves the index building while it is shorter than 24 hours', async () => {
     const phone = await createTestPhone();
-    phone.rest(6.5 * 60);
-    await phone.onboard();
+    phone.keepScreenOff(6.5 * 60);
+    await phone.completeOnboarding();
 
     expect((await phone.loadReading()).buildingHours).toBe(6);
   });
@@ -123,9 +123,9 @@ describe("Android's history", () => {
     phone.resumeApp(MANAGED_APP);
     phone.advanceMinutes(55 * 24 * 60);
     const firstRetainedMs = phone.services.clock.getNowMs();
-    phone.rest(5 * 24 * 60);
+    phone.keepScreenOff(5 * 24 * 60);
     phone.services.usageSource.dropEventsBefore(firstRetainedMs);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await loadGaps(phone)).toEqual([
       { startMs: lastRunMs, endMs: firstRetainedMs, cause: 'historyExpired' },
@@ -135,10 +135,10 @@ describe("Android's history", () => {
 
   it('leaves no gap after three days with the screen off', async () => {
     const phone = await createTrackedPhone();
-    phone.rest(10);
-    await phone.process();
+    phone.keepScreenOff(10);
+    await phone.processUsage();
     phone.advanceMinutes((3 * DAY_MS) / MINUTE_MS);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await loadGaps(phone)).toEqual([]);
   });
@@ -148,11 +148,11 @@ describe("Android's history", () => {
     const stateBefore = await phone.loadState();
     phone.runApp(MANAGED_APP, 20);
     phone.services.usageSource.isLocked = true;
-    await phone.process();
+    await phone.processUsage();
     expect(await phone.loadState()).toEqual(stateBefore);
 
     phone.services.usageSource.isLocked = false;
-    await phone.process();
+    await phone.processUsage();
     expect((await phone.loadReading()).today.screenMin).toBe(30);
   });
 });

@@ -14,18 +14,18 @@ async function exportContents({ services }: TestPhone) {
 }
 
 const ACTIONS = {
-  use: (phone, minutes) => phone.runApp(MANAGED_APP, minutes),
-  rest: (phone, minutes) => phone.rest(minutes),
-  process: (phone) => phone.process(),
-  travel: (phone, timeZoneName) => phone.services.clock.setTimeZone(timeZoneName),
+  runApp: (phone, minutes) => phone.runApp(MANAGED_APP, minutes),
+  keepScreenOff: (phone, minutes) => phone.keepScreenOff(minutes),
+  processUsage: (phone) => phone.processUsage(),
+  setTimeZone: (phone, timeZoneName) => phone.services.clock.setTimeZone(timeZoneName),
   setAccess: (phone, hasAccess) => phone.services.permissions.setGranted('usageAccess', hasAccess),
-  regrade: (phone, grade) => changeAppGrade(phone.services, MANAGED_APP, grade),
+  changeGrade: (phone, grade) => changeAppGrade(phone.services, MANAGED_APP, grade),
   expireLog: ({ services }) => services.usageSource.dropEventsBefore(services.clock.getNowMs()),
-  restore: async (phone) => restoreBackup(phone.services, await exportContents(phone)),
+  restoreBackup: async (phone) => restoreBackup(phone.services, await exportContents(phone)),
   async shiftClock(phone, deltaMs) {
-    await phone.process();
+    await phone.processUsage();
     phone.shiftClock(deltaMs);
-    await phone.process();
+    await phone.processUsage();
   },
 };
 
@@ -33,14 +33,17 @@ const createStep = (action: keyof typeof ACTIONS, argument = fc.constant(null)) 
   fc.record({ action: fc.constant(action), argument });
 
 const stepArbitrary = fc.oneof(
-  { weight: 3, arbitrary: createStep('use', fc.integer({ min: 1, max: 200 })) },
-  { weight: 3, arbitrary: createStep('rest', fc.integer({ min: 1, max: 1600 })) },
-  { weight: 4, arbitrary: createStep('process') },
-  createStep('travel', fc.constantFrom('Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Kolkata')),
+  { weight: 3, arbitrary: createStep('runApp', fc.integer({ min: 1, max: 200 })) },
+  { weight: 3, arbitrary: createStep('keepScreenOff', fc.integer({ min: 1, max: 1600 })) },
+  { weight: 4, arbitrary: createStep('processUsage') },
+  createStep(
+    'setTimeZone',
+    fc.constantFrom('Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Kolkata'),
+  ),
   createStep('setAccess', fc.boolean()),
-  createStep('regrade', fc.constantFrom('essential', 'neutral', 'managed')),
+  createStep('changeGrade', fc.constantFrom('essential', 'neutral', 'managed')),
   createStep('expireLog'),
-  createStep('restore'),
+  createStep('restoreBackup'),
   createStep(
     'shiftClock',
     fc.oneof(
@@ -59,10 +62,10 @@ function assertAfterSequences(
     const phone = await createTestPhone();
     const startUptimeMs = phone.services.clock.getUptime().elapsedMs;
     await syncInstalledApps(phone.services);
-    phone.rest(5);
-    await phone.onboard();
+    phone.keepScreenOff(5);
+    await phone.completeOnboarding();
     for (const { action, argument } of steps) await ACTIONS[action](phone, argument);
-    await phone.process();
+    await phone.processUsage();
     await assertPhone(
       phone,
       (phone.services.clock.getUptime().elapsedMs - startUptimeMs) / MINUTE_MS,

@@ -10,7 +10,7 @@ describe('midnight and power', () => {
   it('splits the minutes of one session at midnight', async () => {
     const phone = await createPhoneWithScreenOn('2027-01-04T23:40:00Z');
     phone.runApp(MANAGED_APP, 30);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listScreenMinutes(phone)).toEqual([20, 10]);
     expect(await phone.loadReading()).toMatchObject({ balanceIndex: 71 });
@@ -21,7 +21,7 @@ describe('midnight and power', () => {
     phone.advanceMinutes(0.75);
     phone.runApp(NEUTRAL_APP, 0.5);
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect((await phone.listDays()).map((day) => day.checks)).toEqual([0, 1]);
   });
@@ -30,12 +30,12 @@ describe('midnight and power', () => {
     const phone = await createPhoneWithScreenOn();
     phone.resumeApp(MANAGED_APP);
     phone.advanceMinutes(5);
-    phone.rest(1);
-    await phone.process();
+    phone.keepScreenOff(1);
+    await phone.processUsage();
     expect(await listScreenMinutes(phone)).toEqual([5]);
 
     phone.advanceTo('2027-01-05T05:00:00Z');
-    await phone.process();
+    await phone.processUsage();
     expect(await listScreenMinutes(phone)).toEqual([5, 0]);
   });
 
@@ -46,7 +46,7 @@ describe('midnight and power', () => {
     phone.logEvent(EventType.DEVICE_SHUTDOWN);
     phone.advanceTo('2027-01-05T07:00:00Z');
     phone.logEvent(EventType.DEVICE_STARTUP);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([10]);
     expect((await phone.loadReading()).balanceIndex).toBe(99);
@@ -56,13 +56,13 @@ describe('midnight and power', () => {
     const phone = await createPhoneWithScreenOn('2027-01-04T20:00:00Z');
     phone.resumeApp(MANAGED_APP);
     phone.advanceMinutes(10);
-    await phone.process();
+    await phone.processUsage();
     phone.advanceTo('2027-01-05T06:59:58Z');
     phone.turnScreenOn();
     phone.advanceTo('2027-01-05T07:00:00Z');
     phone.logEvent(EventType.DEVICE_STARTUP);
     phone.advanceMinutes(1);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([10]);
   });
@@ -71,12 +71,12 @@ describe('midnight and power', () => {
     const phone = await createPhoneWithScreenOn();
     phone.resumeApp(MANAGED_APP);
     phone.advanceMinutes(10);
-    await phone.process();
+    await phone.processUsage();
     phone.advanceMinutes(0.5);
     phone.logEvent(EventType.DEVICE_STARTUP);
     for (const minutes of [0.25, 1, 30]) {
       phone.advanceMinutes(minutes);
-      await phone.process();
+      await phone.processUsage();
     }
 
     expect((await phone.loadReading()).today.screenMin).toBeLessThanOrEqual(10);

@@ -16,7 +16,7 @@ describe('sessions', () => {
     phone.advanceTo('2027-01-04T10:20:00.200Z');
     phone.pauseApp(MANAGED_APP);
     phone.advanceTo('2027-01-04T10:21:00Z');
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([20]);
     expect((await phone.listSamples()).at(-1)).toMatchObject({ cause: 'rest', delta: 0.2 });
@@ -32,7 +32,7 @@ describe('sessions', () => {
     phone.advanceTo('2027-01-04T10:30:00Z');
     phone.pauseApp(MANAGED_APP, 'Player');
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([30]);
     expect((await phone.loadReading()).today.checks).toBe(0);
@@ -48,7 +48,7 @@ describe('sessions', () => {
     phone.advanceTo('2027-01-04T10:30:00Z');
     phone.pauseApp(MANAGED_APP);
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([30]);
   });
@@ -59,7 +59,7 @@ describe('sessions', () => {
     phone.advanceTo('2027-01-04T10:00:10Z');
     phone.logEvent(EventType.ACTIVITY_STOPPED, MANAGED_APP, 'Main');
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([10 / 60]);
   });
@@ -76,7 +76,7 @@ describe('sessions', () => {
       phone.runApp(LAUNCHER_PACKAGE_ID, launcherSeconds / 60);
       phone.advanceTo('2027-01-04T10:40:00Z');
       phone.pauseApp(MANAGED_APP);
-      await phone.process();
+      await phone.processUsage();
 
       expect(await listSessionMinutes(phone)).toEqual(expectedMinutes);
     },
@@ -85,9 +85,9 @@ describe('sessions', () => {
   it('does not merge sessions across a screen-off', async () => {
     const phone = await createPhoneWithScreenOn();
     phone.runApp(MANAGED_APP, 5);
-    phone.rest(2 / 60);
+    phone.keepScreenOff(2 / 60);
     phone.runApp(MANAGED_APP, 5);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([5, 5]);
   });
@@ -96,7 +96,7 @@ describe('sessions', () => {
     const phone = await createPhoneWithScreenOn();
     phone.runApp(MANAGED_APP, 0.999 / 60);
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await phone.listSessions()).toEqual([]);
   });
@@ -108,7 +108,7 @@ describe('sessions', () => {
     phone.runApp(NEUTRAL_APP, 10);
     phone.advanceMinutes(5);
     phone.pauseApp(MANAGED_APP);
-    await phone.process();
+    await phone.processUsage();
 
     const totals = await phone.services.database.read((sql) =>
       listAppTotals(sql, '2027-01-04', '2027-01-04'),
@@ -123,18 +123,18 @@ describe('sessions', () => {
     const phone = await createPhoneWithScreenOn();
     phone.resumeApp(MANAGED_APP);
     phone.advanceMinutes(15);
-    await phone.process();
+    await phone.processUsage();
     expect(await listSessionMinutes(phone)).toEqual([15]);
 
     phone.advanceMinutes(15);
-    await phone.process();
+    await phone.processUsage();
     expect(await listSessionMinutes(phone)).toEqual([30]);
   });
 
   it('counts neither use nor rest while the screen is on without an app', async () => {
     const phone = await createPhoneWithScreenOn();
     phone.advanceMinutes(60);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await phone.loadReading()).toMatchObject({ balanceIndex: 80, today: { screenMin: 0 } });
   });
@@ -143,7 +143,7 @@ describe('sessions', () => {
     const phone = await createPhoneWithScreenOn();
     phone.resumeApp(MANAGED_APP);
     phone.advanceMinutes(10);
-    await phone.process();
+    await phone.processUsage();
     phone.services.usageSource.addEvents([
       {
         timestampMs: Date.parse('2027-01-04T10:09:00Z'),
@@ -153,7 +153,7 @@ describe('sessions', () => {
       },
     ]);
     phone.advanceMinutes(1);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await listSessionMinutes(phone)).toEqual([9]);
   });
@@ -163,13 +163,13 @@ describe('sessions', () => {
     const { appCatalog, database, usageSource } = phone.services;
     phone.runApp(MANAGED_APP, 60);
     phone.advanceMinutes(5);
-    await phone.process();
+    await phone.processUsage();
     const readingBefore = await phone.loadReading();
 
     appCatalog.apps = [];
     usageSource.events = usageSource.events.filter(({ packageId }) => packageId !== MANAGED_APP);
     await syncInstalledApps(phone.services);
-    await phone.process();
+    await phone.processUsage();
 
     expect(await phone.loadReading()).toEqual(readingBefore);
     expect(await database.read(listAppGrades)).toMatchObject([

@@ -14,7 +14,7 @@ async function openScreen(arrange = (_phone) => {}) {
   phone.runApp(NEUTRAL_APP, 0.3);
   phone.runApp(ESSENTIAL_APP, 12);
   phone.runApp(MANAGED_APP, 48);
-  await phone.onboard();
+  await phone.completeOnboarding();
   arrange(phone);
   await openAppGrades(phone);
   return phone;
@@ -105,7 +105,7 @@ describe('App Grades', () => {
   it('says where apps come from when there are none', async () => {
     const phone = await createTestPhone();
     phone.services.appCatalog.apps = [];
-    await phone.onboard();
+    await phone.completeOnboarding();
     await openAppGrades(phone);
 
     expect(screen.getByText('No apps yet')).toBeOnTheScreen();

@@ -40,7 +40,7 @@ async function createPhone(bytes = backupBytes) {
 
 async function openSettings(bytes?: Uint8Array) {
   const phone = await createPhone(bytes);
-  await phone.onboard();
+  await phone.completeOnboarding();
   await renderApp(phone);
   await pressButton('Settings');
   return phone;
@@ -215,7 +215,7 @@ it.each([
 describe('a restore over a database whose key is lost', () => {
   async function openRestore() {
     const phone = await createPhone();
-    await phone.onboard();
+    await phone.completeOnboarding();
     const { services } = phone;
     services.keyStore.secret = null;
     services.database = createDatabase(services);

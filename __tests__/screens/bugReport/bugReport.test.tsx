@@ -7,7 +7,7 @@ const DETAILS = `Dorong ${version} (build 1)\nGoogle Pixel 8\nAndroid 15`;
 
 async function writeReport(description: string) {
   const phone = await createTestPhone();
-  await phone.onboard();
+  await phone.completeOnboarding();
   await renderApp(phone);
   await pressButton('Settings');
   await pressButton('Report a bug');

@@ -6,8 +6,8 @@ import { flushApp, runInBackground, pressButton, renderApp } from '../../support
 
 async function openGoals() {
   const phone = await createTestPhone();
-  phone.rest(10);
-  await phone.onboard();
+  phone.keepScreenOff(10);
+  await phone.completeOnboarding();
   await renderApp(phone);
   await pressButton(/^Today’s goals/);
   return phone;

@@ -8,7 +8,7 @@ import { flushApp, runInBackground, pressButton, renderApp } from '../../support
 async function createPhoneAt71(goals = {}) {
   const phone = await createTestPhone();
   phone.runApp(MANAGED_APP, 30);
-  await phone.onboard(goals);
+  await phone.completeOnboarding(goals);
   return phone;
 }
 
@@ -25,7 +25,7 @@ it('shows the index, its change, the reason and the recovery estimate', async ()
 
 it('says how much data the index has during the first day', async () => {
   const phone = await createPhoneAt71();
-  phone.rest(6 * 60);
+  phone.keepScreenOff(6 * 60);
   await renderApp(phone);
 
   expect(await screen.findByText('Building your index — 6 h of data')).toBeOnTheScreen();
@@ -33,7 +33,7 @@ it('says how much data the index has during the first day', async () => {
 
 it('celebrates an index of 99 with the longest rest', async () => {
   const phone = await createPhoneAt71();
-  phone.rest(200);
+  phone.keepScreenOff(200);
   await renderApp(phone);
 
   expect(getRing(99)).toHaveAccessibleName('Index 99, At your best, Holding at the top');
@@ -56,7 +56,7 @@ it('says that a limit is reached instead of "0 left"', async () => {
 
 it('says that an index under the floor at midnight was carried over', async () => {
   const phone = await createTestPhone({ startTime: '2027-01-04T21:00:00Z' });
-  await phone.onboard();
+  await phone.completeOnboarding();
   phone.runApp(MANAGED_APP, 185);
   await renderApp(phone);
 
@@ -73,9 +73,9 @@ it('shows the stored index while processing is still running', async () => {
 
 it('shows the progress of a catch-up', async () => {
   const phone = await createPhoneAt71();
-  phone.rest(2.5 * 24 * 60);
+  phone.keepScreenOff(2.5 * 24 * 60);
   phone.runApp('com.example.unknown', 1);
-  phone.rest(1.5 * 24 * 60);
+  phone.keepScreenOff(1.5 * 24 * 60);
   // The run stops on the third of its four days, where it looks the new app up.
   jest.spyOn(phone.services.appCatalog, 'findApp').mockReturnValue(new Promise(() => {}));
   await renderApp(phone);
@@ -87,7 +87,7 @@ it('refreshes on return to the foreground', async () => {
   const phone = await createPhoneAt71();
   await renderApp(phone);
 
-  await runInBackground(phone, () => phone.rest(30));
+  await runInBackground(phone, () => phone.keepScreenOff(30));
 
   expect(getRing(77)).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ describe('the minute timer', () => {
 
   it('refreshes in the foreground', async () => {
     const { phone, onMinute } = await renderAndCaptureTimer();
-    phone.rest(30);
+    phone.keepScreenOff(30);
 
     await act(async () => onMinute());
     await flushApp();
@@ -137,7 +137,7 @@ it('pauses with a link to the permission when usage access is revoked', async ()
 
 it('keeps the stored index after a failed run, and recovers on Retry', async () => {
   const phone = await createPhoneAt71();
-  phone.rest(30);
+  phone.keepScreenOff(30);
   jest.spyOn(phone.services.usageSource, 'queryEvents').mockRejectedValueOnce(new Error('Failed.'));
   await renderApp(phone);
   expect(getRing(71)).toBeOnTheScreen();

@@ -10,8 +10,8 @@ import {
 
 async function openSettings() {
   const phone = await createTestPhone();
-  phone.rest(60);
-  await phone.onboard();
+  phone.keepScreenOff(60);
+  await phone.completeOnboarding();
   await renderApp(phone);
   await pressButton('Settings');
   return phone;

@@ -8,8 +8,8 @@ import { renderApp } from '../../support/renderApp';
 /** Returns a phone with the dark theme, whose activity was destroyed while its process lives on. */
 async function createPhoneWithoutActivity() {
   const phone = await createTestPhone();
-  phone.rest(10);
-  await phone.onboard();
+  phone.keepScreenOff(10);
+  await phone.completeOnboarding();
   await updateSettings(phone.services, { theme: 'dark' });
   await renderApp(phone);
   screen.unmount();
@@ -19,7 +19,7 @@ async function createPhoneWithoutActivity() {
 it('shows what the tasks recorded while there was no activity', async () => {
   const phone = await createPhoneWithoutActivity();
   phone.runApp(MANAGED_APP, 30);
-  await phone.process();
+  await phone.processUsage();
 
   await renderApp(phone);
 

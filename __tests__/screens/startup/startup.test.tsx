@@ -8,8 +8,8 @@ import { pressButton, renderApp } from '../../support/renderApp';
 /** Returns an onboarded phone in a new process, whose database is not open yet. */
 async function createRestartedPhone() {
   const phone = await createTestPhone();
-  phone.rest(10);
-  await phone.onboard();
+  phone.keepScreenOff(10);
+  await phone.completeOnboarding();
   phone.services.database = createDatabase(phone.services);
   return phone;
 }

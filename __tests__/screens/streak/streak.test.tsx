@@ -9,12 +9,12 @@ import { flushApp, pressButton, renderApp, runInBackground } from '../../support
 /** 29 January precedes onboarding; 30 and 31 January and 2 February are met; 1 February is missed. */
 async function createHatchlingPhone() {
   const phone = await createTestPhone({ startTime: '2027-01-29T09:00:00Z' });
-  phone.rest(MINUTES_PER_DAY);
-  await phone.onboard();
-  phone.rest(2 * MINUTES_PER_DAY);
+  phone.keepScreenOff(MINUTES_PER_DAY);
+  await phone.completeOnboarding();
+  phone.keepScreenOff(2 * MINUTES_PER_DAY);
   phone.runApp(MANAGED_APP, 130);
-  phone.rest(2 * MINUTES_PER_DAY);
-  await phone.process();
+  phone.keepScreenOff(2 * MINUTES_PER_DAY);
+  await phone.processUsage();
   return phone;
 }
 
@@ -39,7 +39,7 @@ describe('Streak', () => {
 
   it('promises nothing further to an elder with two shields', async () => {
     const phone = await createTestPhone();
-    await phone.onboard();
+    await phone.completeOnboarding();
     const streak = {
       current: 38,
       best: 38,
@@ -88,7 +88,7 @@ describe('Streak', () => {
 
   it('shows only today, and what a goal day is, before any day has data', async () => {
     const phone = await createTestPhone();
-    await phone.onboard();
+    await phone.completeOnboarding();
     await openStreak(phone);
 
     expect(screen.getByHintText('Shows this day’s results')).toHaveAccessibleName(
@@ -111,11 +111,11 @@ describe('Streak', () => {
 describe('the stage celebration', () => {
   it('appears on Home when a closed day brings a new stage', async () => {
     const phone = await createTestPhone();
-    await phone.onboard();
+    await phone.completeOnboarding();
     await renderApp(phone);
     expect(screen.queryByText('A new stage')).toBeNull();
 
-    await runInBackground(phone, () => phone.rest(3 * MINUTES_PER_DAY));
+    await runInBackground(phone, () => phone.keepScreenOff(3 * MINUTES_PER_DAY));
     await flushApp();
 
     expect(await screen.findByText('Dorong is a hatchling.')).toBeOnTheScreen();

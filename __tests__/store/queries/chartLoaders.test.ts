@@ -15,9 +15,9 @@ const WEEK_START = '2027-01-04';
 async function createPhoneWithReport() {
   const phone = await createTestPhone();
   phone.runApp(MANAGED_APP, 30);
-  await phone.onboard();
-  phone.rest(7 * 1440);
-  await phone.process();
+  await phone.completeOnboarding();
+  phone.keepScreenOff(7 * 1440);
+  await phone.processUsage();
   return phone;
 }
 
