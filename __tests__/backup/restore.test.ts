@@ -73,9 +73,9 @@ it('tracks from now after a backup dated in the future', async () => {
 it('publishes in the restored language, and posts no notice for a restored limit', async () => {
   const oldPhone = await createUsedPhone();
   await updateSettings(oldPhone.services, { language: 'ko' });
-  const { services, onboard } = await createNewPhone(oldPhone);
+  const { services, completeOnboarding } = await createNewPhone(oldPhone);
   services.widgetHost.widgets = [{ widgetId: 1, widthDp: 320, heightDp: 220 }];
-  await onboard();
+  await completeOnboarding();
 
   await importBytes(services, await exportBytes(oldPhone.services));
   await publishRestoredData(services);
